@@ -1,0 +1,23 @@
+/** Technical ceilings. `firestore.rules` repeats those that apply to direct client writes. */
+export const LIMITS = {
+  nameLength: 60,
+  unitLength: 20,
+  noteLength: 20_000,
+  commentLength: 1_000,
+  messageLength: 2_000,
+  mediaPerMoment: 30,
+  tagsPerMoment: 30,
+  tagLength: 40,
+  listItemsPerMoment: 200,
+  momentBytes: 200_000,
+  searchTermsPerMoment: 4_000,
+  logTypeBytes: 200_000,
+  peoplePerFixation: 2_000,
+  openInvitesPerFixation: 100,
+  photoBytes: 100_000_000,
+  videoBytes: 1_000_000_000,
+  videoSeconds: 180,
+  photoEdgePixels: 2_560,
+  numberMagnitude: 1e12,
+  passwordMinLength: 8,
+} as const;
