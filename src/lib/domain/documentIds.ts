@@ -1,9 +1,13 @@
-/** The id of a `memberships`, `formerMembers` or `reviews` document. */
+/** The id of a `memberships` or `formerMembers` document. */
 export function getMembershipId(fixationId: string, userId: string): string {
   return `${fixationId}_${userId}`;
 }
 
 export function getReactionId(momentId: string, userId: string): string {
+  return `${momentId}_${userId}`;
+}
+
+export function getReviewId(momentId: string, userId: string): string {
   return `${momentId}_${userId}`;
 }
 

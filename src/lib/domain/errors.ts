@@ -6,7 +6,8 @@ const ERROR_MESSAGES = {
   unreachable: "Heartwood can't be reached. Check your connection and try again.",
   'no-access': "You don't have access to this, or it no longer exists.",
   'invalid-input': "That couldn't be saved because part of it isn't valid.",
-  'device-full': "This device has no space left, so that wasn't saved. Free some space and try again.",
+  'device-full':
+    "This device has no space left, so that wasn't saved. Free some space and try again.",
 
   'signed-out': 'Your session has ended. Sign in again.',
   'wrong-credentials': 'That email or password is not right.',

@@ -24,7 +24,8 @@ function parseWithSeparator(text: string, decimalSeparator: string): number | nu
   const [signedInteger = '', fraction = '', ...extraParts] = text.split(decimalSeparator);
   const integer = signedInteger.replace(/^(\+|-) ?/, '');
   // Groups of two before the last group of three are the Indian convention.
-  const isValidInteger = /^\d*$/.test(integer) || /^[1-9]\d{0,2}([., ]\d{2,3})*[., ]\d{3}$/.test(integer);
+  const isValidInteger =
+    /^\d*$/.test(integer) || /^[1-9]\d{0,2}([., ]\d{2,3})*[., ]\d{3}$/.test(integer);
   if (extraParts.length > 0 || !isValidInteger || !/^\d*$/.test(fraction)) return null;
   if (integer === '' && fraction === '') return null;
   const magnitude = Number(`${integer.replace(/\D/g, '')}.${fraction}`);

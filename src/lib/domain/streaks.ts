@@ -1,4 +1,13 @@
+import type { UserSummary } from '@/lib/schemas/summary';
 import { addDays } from './days';
+
+/** The days on which a user logged in the fixation `fixationId`, or in any fixation without it. */
+export function listLoggedDays(summaries: UserSummary[], fixationId?: string): string[] {
+  return summaries
+    .flatMap(({ dayCountsByFixation }) => Object.entries(dayCountsByFixation))
+    .filter(([id]) => fixationId === undefined || id === fixationId)
+    .flatMap(([, dayCounts]) => Object.keys(dayCounts));
+}
 
 /** Consecutive logged days that end today or yesterday. */
 export function getCurrentStreak(loggedDays: Iterable<string>, today: string): number {

@@ -1,8 +1,14 @@
 import * as z from 'zod';
 import { LIMITS } from './limits';
 
-/** Excludes `_`, which separates the parts of composite document ids, and `/`. */
-export const idSchema = z.string().regex(/^[A-Za-z0-9-]{1,128}$/);
+/**
+ * Excludes `/` and `_`, which separates the parts of composite document ids. Ids are also used as
+ * object keys, so inherited names such as `constructor` are excluded too.
+ */
+export const idSchema = z
+  .string()
+  .regex(/^[A-Za-z0-9-]{1,128}$/)
+  .refine((id) => !(id in Object.prototype));
 
 interface TimestampLike {
   toMillis(): number;
@@ -19,7 +25,7 @@ export const instantSchema = z.union([
 ]);
 
 /** A calendar day with no time zone, as `YYYY-MM-DD`. */
-export const daySchema = z.iso.date();
+export const daySchema = z.iso.date('Enter a full date with a four-digit year.');
 
 export const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 

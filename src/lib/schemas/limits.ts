@@ -10,7 +10,7 @@ export const LIMITS = {
   tagLength: 40,
   listItemsPerMoment: 200,
   momentBytes: 200_000,
-  searchTermsPerMoment: 4_000,
+  searchTermsPerMoment: 1_500,
   logTypeBytes: 200_000,
   peoplePerFixation: 2_000,
   openInvitesPerFixation: 100,

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema, instantSchema, timeZoneSchema } from './common';
+import { idSchema, instantSchema, monthSchema, timeZoneSchema } from './common';
 
 export const planSchema = z.enum(['free', 'hobby', 'enthusiast', 'pro']);
 export type Plan = z.infer<typeof planSchema>;
@@ -31,6 +31,8 @@ export const userSchema = z.object({
   referralCode: z.string(),
   referredBy: idSchema.nullable(),
   nextHighlightAt: instantSchema,
+  /** The months that have had a card. A listed month with no card was deleted by the user. */
+  highlightMonths: z.array(monthSchema),
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;

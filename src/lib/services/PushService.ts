@@ -18,6 +18,6 @@ export interface PushPayload {
 export interface PushService {
   /** Registers this device for the signed-in user, and resolves to the function that undoes it. */
   register(): Promise<() => Promise<void>>;
-  /** Delivers at most one notification for each pair of `userId` and `payload.id`. */
+  /** Sends to every registered device of `userId`. A rejection makes the server retry. */
   notify(userId: string, payload: PushPayload): Promise<void>;
 }

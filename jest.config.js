@@ -1,0 +1,63 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+/** Packages that ship only ES modules or untranspiled source. */
+const ES_MODULE_PACKAGES = ['p-limit', 'p-timeout', 'yocto-queue', 'nanoid', 'thumbhash', 'jose'];
+const NATIVE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  'nativewind',
+  'lucide-react-native',
+  '@?firebase',
+  '@shopify/flash-list',
+  '@gorhom',
+  'standard-navigation',
+];
+
+function createNodeProject(displayName, directory) {
+  return {
+    displayName,
+    testEnvironment: 'node',
+    testMatch: [`<rootDir>/tests/${directory}/**/*.test.ts`],
+    moduleNameMapper,
+    transform: {
+      '\\.m?[jt]s$': [
+        'babel-jest',
+        {
+          configFile: false,
+          presets: [
+            ['@babel/preset-env', { targets: { node: 'current' } }],
+            '@babel/preset-typescript',
+          ],
+        },
+      ],
+    },
+    transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+  };
+}
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    testMatch: ['<rootDir>/tests/**/*.test.tsx'],
+    moduleNameMapper,
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `node_modules/(?!${[...ES_MODULE_PACKAGES, ...NATIVE_PACKAGES].join('|')})`,
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('unit', '{lib,theme}'),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+    ...['rules', 'functions', 'contracts', 'outbox', 'indexes', 'release'].map((name) =>
+      createNodeProject(name, name),
+    ),
+  ],
+};

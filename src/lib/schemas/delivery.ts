@@ -1,0 +1,5 @@
+import * as z from 'zod';
+import { instantSchema } from './common';
+
+/** Records that one notification went to one user. The document id is a hash of both. */
+export const deliverySchema = z.object({ expiresAt: instantSchema });
