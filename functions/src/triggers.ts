@@ -1,0 +1,116 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { listFileIds } from '@/lib/domain/documentIds';
+import { countActiveLogTypes } from '@/lib/domain/plans';
+import { parseDocument, type CollectionName, type DocumentOf } from '@/lib/schemas/collections';
+import { copyProfileToMemberships } from './accounts/copyProfile';
+import { refreshExceededLimits } from './accounts/plans';
+import type { ServerContext } from './context';
+import { recordLastMessage, recountComments, recountReactions } from './conversations/activity';
+import {
+  notifyComment,
+  notifyMessage,
+  notifyMoment,
+  notifyReaction,
+} from './conversations/notifyActivity';
+import { settleAll } from './database';
+import { deleteMomentResponses } from './deletion/deleteContent';
+import { runDeletionJob } from './deletion/runDeletionJob';
+import { refreshHighlights, rescheduleHighlight } from './highlights/highlightCards';
+import { syncAttachedMedia } from './media/attachments';
+import { reconcileMoment } from './summaries/reconcileMoment';
+
+type TriggerHandler = (
+  context: ServerContext,
+  change: { before: DocumentSnapshot; after: DocumentSnapshot },
+) => Promise<void>;
+
+interface DocumentChange<Document> {
+  before: Document | null;
+  after: Document | null;
+  /** `after`, or `before` for a deletion. */
+  latest: Document;
+}
+
+/**
+ * Events arrive at least once and in any order. So a change only selects which tasks run, and each
+ * task is idempotent and reads the current documents itself.
+ */
+function createTrigger<Name extends CollectionName>(
+  collectionName: Name,
+  startTasks: (
+    context: ServerContext,
+    change: DocumentChange<DocumentOf<Name>>,
+  ) => (Promise<void> | false)[],
+): TriggerHandler {
+  return async (context, change) => {
+    const before = parseDocument(collectionName, change.before);
+    const after = parseDocument(collectionName, change.after);
+    const latest = after ?? before;
+    if (!latest) return;
+    await settleAll(
+      startTasks(context, { before, after, latest }).filter((task) => task !== false),
+    );
+  };
+}
+
+export const TRIGGER_HANDLERS = {
+  moments: createTrigger('moments', (context, { before, after, latest }) => {
+    // Rules require a new revision for every edit, so this is a reaction or comment count update.
+    if (before?.revision === after?.revision) return [];
+    const previousFileIds = before?.mediaIds.flatMap(listFileIds) ?? [];
+    return [
+      reconcileMoment(context, latest.id, latest),
+      syncAttachedMedia(context, { kind: 'moment', id: latest.id }, previousFileIds),
+      refreshHighlights(context, latest.authorId, [latest.day, before?.day ?? latest.day]),
+      !before && notifyMoment(context, latest),
+      !after && deleteMomentResponses(context, latest.id),
+    ];
+  }),
+
+  reactions: createTrigger('reactions', (context, { before, latest }) => [
+    recountReactions(context, latest.momentId),
+    !before && notifyReaction(context, latest),
+  ]),
+
+  comments: createTrigger('comments', (context, { before, latest }) => [
+    recountComments(context, latest.momentId),
+    !before && notifyComment(context, latest),
+  ]),
+
+  messages: createTrigger('messages', (context, { before, latest }) => [
+    recordLastMessage(context, latest.fixationId),
+    latest.imageId !== null &&
+      syncAttachedMedia(context, { kind: 'message', id: latest.id }, listFileIds(latest.imageId)),
+    !before && notifyMessage(context, latest),
+  ]),
+
+  fixations: createTrigger('fixations', (context, { before, after }) => {
+    if (!before) return [];
+    const hasShrunk =
+      !after ||
+      after.memberIds.length < before.memberIds.length ||
+      countActiveLogTypes(after.logTypes) < countActiveLogTypes(before.logTypes);
+    return [
+      hasShrunk && refreshExceededLimits(context, before.ownerId),
+      before.coverId !== after?.coverId &&
+        syncAttachedMedia(context, { kind: 'cover', id: before.id }, listFileIds(before.coverId)),
+    ];
+  }),
+
+  users: createTrigger('users', (context, { before, after }) => {
+    if (!before || !after) return [];
+    const hasNewAvatar = before.avatarId !== after.avatarId;
+    return [
+      hasNewAvatar &&
+        syncAttachedMedia(context, { kind: 'avatar', id: after.id }, listFileIds(before.avatarId)),
+      (hasNewAvatar || before.displayName !== after.displayName) &&
+        copyProfileToMemberships(context, after.id),
+      before.timeZone !== after.timeZone && rescheduleHighlight(context, after.id),
+      after.exceededLimits.length > 0 && refreshExceededLimits(context, after.id),
+    ];
+  }),
+
+  jobs: createTrigger('jobs', (context, { after }) => [
+    after !== null && runDeletionJob(context, after.id),
+  ]),
+} satisfies Partial<Record<CollectionName, TriggerHandler>>;
