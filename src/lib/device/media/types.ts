@@ -16,9 +16,15 @@ export interface PickOptions {
 }
 
 export type PickResult =
-  | { outcome: 'picked'; files: PickedFile[] }
-  | { outcome: 'cancelled' }
-  | { outcome: 'denied' };
+  { outcome: 'picked'; files: PickedFile[] } | { outcome: 'cancelled' } | { outcome: 'denied' };
+
+/** On the web, call it directly from a press handler: browsers require a user gesture. */
+export type PickMedia = (options: PickOptions) => Promise<PickResult>;
+
+export type UseDroppedFiles = (
+  onFiles: (files: PickedFile[]) => void,
+  isEnabled: boolean,
+) => { isDragging: boolean };
 
 export interface PrepareOptions {
   allowsVideo: boolean;
@@ -37,18 +43,30 @@ export interface PreparedMedia {
   captureTime: CaptureTime | null;
 }
 
-/** Rejects with an `AppError` whose code names what is wrong with `file`. */
+/**
+ * Rejects with an `AppError` whose code names what is wrong with `file`. On phones it deletes the
+ * picker's temporary copy, so each `file` can be prepared once.
+ */
 export type PrepareMedia = (file: PickedFile, options: PrepareOptions) => Promise<PreparedMedia>;
+
+export interface StoredFileInfo {
+  id: string;
+  /** Milliseconds since the epoch. */
+  savedAt: number;
+}
 
 /** Durable storage for prepared files that are not uploaded yet. */
 export interface LocalFileStore {
-  /** Rejects with the code `device-full` when the file cannot be written. */
+  /**
+   * Rejects with the code `device-full` when the file cannot be written. On phones it deletes a
+   * temporary `source`, so later reads go through `readFile`.
+   */
   saveFile(file: MediaFile, source: FileSource): Promise<void>;
   readFile(fileId: string): Promise<FileSource | null>;
   /** A URL for an image or video view. It stays valid until the file is removed. */
   getFileUrl(fileId: string): Promise<string | null>;
   /** Ignores ids that are not stored. */
   removeFiles(fileIds: string[]): Promise<void>;
-  listFiles(): Promise<{ id: string; savedAt: number }[]>;
+  listFiles(): Promise<StoredFileInfo[]>;
   removeAllFiles(): Promise<void>;
 }
