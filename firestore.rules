@@ -216,7 +216,8 @@ service cloud.firestore {
       allow create, update: if isCaller(request.resource.data.userId)
         && isMember(request.resource.data.fixationId)
         && id == request.resource.data.momentId + '_' + request.auth.uid
-        && hasExactFields(['userId', 'fixationId', 'momentId', 'schedules'])
+        && hasExactFields(['userId', 'fixationId', 'momentId', 'schedules', 'nextDueAt'])
+        && request.resource.data.nextDueAt is timestamp
         && isOnMomentInFixation(request.resource.data)
         && request.resource.data.schedules is map;
     }
@@ -233,6 +234,11 @@ service cloud.firestore {
       allow read: if isCaller(resource.data.userId);
     }
 
-    // `momentRecords`, `deliveries` and `jobs` have no rule, so no client can read or write them.
+    // Lets the outbox learn that a moment was deleted. Such a record holds nothing else.
+    match /momentRecords/{momentId} {
+      allow get: if isMissingDocument() || (request.auth != null && resource.data.contribution == null);
+    }
+
+    // `deliveries` and `jobs` have no rule, so no client can read or write them.
   }
 }

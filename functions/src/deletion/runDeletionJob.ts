@@ -91,7 +91,6 @@ async function deleteAccountData(context: ServerContext, userId: string): Promis
   await deleteFromCollections(context, ['notices'], { guestId: userId });
   await deleteFromCollections(context, ['invites'], { createdBy: userId });
   await clearReferences(context, 'users', 'referredBy', userId);
-  await clearReferences(context, 'fixations', 'lastLogAuthorId', userId);
   await clearReferences(context, 'fixations', 'lastMessageAuthorId', userId);
 }
 

@@ -1,6 +1,6 @@
 import { AppError } from '@/lib/domain/errors';
 import { mergeLogTypes } from '@/lib/domain/logTypes';
-import { countActiveLogTypes, PLANS } from '@/lib/domain/plans';
+import { countActiveLogTypes, findFixationLimitError, PLANS } from '@/lib/domain/plans';
 import { areNamesEqual } from '@/lib/domain/text';
 import type { LogType } from '@/lib/schemas/logType';
 import type { User } from '@/lib/schemas/user';
@@ -45,12 +45,12 @@ export const createFixation: OperationHandler<'createFixation'> = (serverContext
     );
     assertAccess(!existingFixation && !deletionJob);
 
-    assertNotOverLimit(user);
     const ownedCount = await countDocuments(
       context,
       buildQuery(context, 'fixations', { ownerId: user.id }),
     );
-    if (ownedCount >= PLANS[user.plan].limits.fixations) throw new AppError('fixation-limit');
+    const limitErrorCode = findFixationLimitError(user, ownedCount);
+    if (limitErrorCode) throw new AppError(limitErrorCode);
     const logTypes = mergeLogTypes([], input.logTypes);
     assertLogTypesAllowed(user, [], logTypes);
 
@@ -64,7 +64,6 @@ export const createFixation: OperationHandler<'createFixation'> = (serverContext
       archived: false,
       createdAt: new Date(),
       lastLogAt: null,
-      lastLogAuthorId: null,
       lastMessageAt: null,
       lastMessageAuthorId: null,
     });

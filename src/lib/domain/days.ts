@@ -24,6 +24,14 @@ export function addMonths(month: string, monthCount: number): string {
   return date.toISOString().slice(0, 7);
 }
 
+export function listDaysOfMonth(month: string): string[] {
+  const dayCount = countDaysBetween(`${month}-01`, `${addMonths(month, 1)}-01`);
+  return Array.from(
+    { length: dayCount },
+    (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`,
+  );
+}
+
 export function getMonth(day: string): string {
   return day.slice(0, 7);
 }

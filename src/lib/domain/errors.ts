@@ -9,6 +9,9 @@ const ERROR_MESSAGES = {
   'device-full':
     "This device has no space left, so that wasn't saved. Free some space and try again.",
 
+  'copy-failed': "That couldn't be copied. Select the text and copy it by hand.",
+  'draft-open-elsewhere': 'This moment is being edited in another tab. Finish there first.',
+
   'signed-out': 'Your session has ended. Sign in again.',
   'wrong-credentials': 'That email or password is not right.',
   'invalid-email': 'Enter an email address, like name@example.com.',
@@ -41,6 +44,7 @@ const ERROR_MESSAGES = {
 
   'moment-empty': 'Add something to this moment before saving.',
   'moment-in-future': "A moment can't be dated in the future.",
+  'moment-too-old': 'Enter the year with four digits, from 1800 on.',
   'moment-too-large': 'This moment holds more than 200 kB of text. Shorten it or split it in two.',
   'moment-deleted': 'This moment was deleted. Your version is kept here.',
   'moment-conflict': 'This moment was changed on another device. Choose which version to keep.',

@@ -1,4 +1,4 @@
-import { convertDayToUtcDate, countDaysBetween, getYear } from './days';
+import { addDays, convertDayToUtcDate, countDaysBetween, getYear } from './days';
 
 const DATE_FORMAT_OPTIONS = {
   day: { day: 'numeric', month: 'long', year: 'numeric' },
@@ -6,7 +6,7 @@ const DATE_FORMAT_OPTIONS = {
   shortDay: { day: 'numeric', month: 'short', year: 'numeric' },
   shortDayWithoutYear: { day: 'numeric', month: 'short' },
   month: { month: 'long', year: 'numeric' },
-  monthName: { month: 'long' },
+  monthInitial: { month: 'narrow' },
   shortMonthName: { month: 'short' },
   weekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
@@ -33,9 +33,18 @@ export function formatMonth(month: string, formatName: DateFormatName = 'month')
   return formatDay(`${month}-01`, formatName);
 }
 
-/** Formats the `HH:mm` at the end of `time` in the device's locale. */
+/** `weekday` 0 is Sunday, as was 4 January 1970. */
+export function formatWeekday(weekday: number, formatName: 'weekday' | 'shortWeekday'): string {
+  return formatDay(addDays('1970-01-04', weekday), formatName);
+}
+
+/** Formats `HH:mm` in the device's locale. */
 export function formatTime(time: string): string {
-  return formatUtcDate(new Date(`1970-01-01T${time.slice(-5)}:00Z`), 'time');
+  return formatUtcDate(new Date(`1970-01-01T${time}:00Z`), 'time');
+}
+
+export function formatDeviceTime(instant: number): string {
+  return formatTime(new Date(instant).toTimeString().slice(0, 5));
 }
 
 export function formatRelativeDay(day: string, today: string): string {

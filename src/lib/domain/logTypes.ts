@@ -3,6 +3,7 @@ import { LIMITS } from '@/lib/schemas/limits';
 import { logTypeSchema, type LogKind, type LogType } from '@/lib/schemas/logType';
 import { AppError } from './errors';
 import { KIND_RULES } from './log-kinds/registry';
+import { getTemplate, type TemplateKey } from './templates';
 import { countJsonBytes } from './text';
 
 function parseConfig(kind: LogKind, config: unknown): LogType['config'] {
@@ -29,6 +30,12 @@ export function createLogType(
   config: object = {},
 ): LogType {
   return { id, kind, label, config: parseConfig(kind, config), order: 0, removed: false };
+}
+
+export function createTemplateLogTypes(templateKey: TemplateKey | null): LogType[] {
+  return getTemplate(templateKey).logTypes.map(({ id, kind, label, config }) =>
+    createLogType(id, kind, label, config),
+  );
 }
 
 /**

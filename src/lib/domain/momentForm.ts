@@ -2,9 +2,10 @@ import type { MomentForm } from '@/lib/schemas/draft';
 import { LIMITS } from '@/lib/schemas/limits';
 import type { LogType } from '@/lib/schemas/logType';
 import type { MediaRef } from '@/lib/schemas/media';
-import type { MomentContent } from '@/lib/schemas/moment';
+import type { MomentContent, Occurrence } from '@/lib/schemas/moment';
 import { describeErrorCode, type ErrorCode } from './errors';
 import { listMediaRefs, readFields } from './fields';
+import { mediaRules } from './log-kinds/media';
 import { KIND_RULES } from './log-kinds/registry';
 import type { InputContext } from './log-kinds/types';
 import { sumNumbers } from './numbers';
@@ -21,8 +22,12 @@ export interface FormErrors {
   summary: string;
 }
 
-export type FormResult =
-  { status: 'valid'; content: MomentContent } | { status: 'invalid'; errors: FormErrors };
+export interface FormResult {
+  /** With `errors`, this leaves out the changes that are not valid. */
+  content: MomentContent;
+  errors: FormErrors | null;
+  isBlank: boolean;
+}
 
 export function createForm(content?: MomentContent): MomentForm {
   return {
@@ -55,6 +60,29 @@ export function getFieldInput(logType: LogType, form: MomentForm, context: Input
 export function listFormMedia(logTypes: LogType[], form: MomentForm): MediaRef[] {
   // A media field's input has the shape of its value.
   return listMediaRefs(readFields(logTypes, { ...form.savedValues, ...form.inputs }));
+}
+
+/** The first photo that has a `captureOccurrence` supplies the suggested date. */
+export function appendMedia(
+  form: MomentForm,
+  logTypeId: string,
+  mediaRef: MediaRef,
+  captureOccurrence: Occurrence | null,
+): MomentForm {
+  const mediaRefs =
+    mediaRules.inputSchema.safeParse(form.inputs[logTypeId] ?? form.savedValues[logTypeId]).data ??
+    [];
+  return {
+    ...form,
+    inputs: { ...form.inputs, [logTypeId]: [...mediaRefs, mediaRef] },
+    suggestedOccurrence: form.suggestedOccurrence ?? captureOccurrence,
+  };
+}
+
+function findOccurrenceError({ occurredAt, day }: Occurrence, now: number): ErrorCode | null {
+  if (occurredAt > now) return 'moment-in-future';
+  // A two-digit year typed into a browser's date input arrives as a year such as 0026.
+  return day < '1800' ? 'moment-too-old' : null;
 }
 
 function findContentError(logTypes: LogType[], content: MomentContent): ErrorCode | null {
@@ -96,14 +124,16 @@ export function parseForm(
   }
 
   const occurrence = form.occurrence ?? createOccurrence(context.now, context.timeZone);
-  if (occurrence.occurredAt > context.now) {
-    errors.occurrence = describeErrorCode('moment-in-future');
+  const occurrenceError = findOccurrenceError(occurrence, context.now);
+  if (occurrenceError) {
+    errors.occurrence = describeErrorCode(occurrenceError);
     errors.summary ||= 'Check the date before saving.';
   }
 
   const content = { ...occurrence, values, tags };
   const contentError = findContentError(logTypes, content);
+  const isBlank = contentError === 'moment-empty' && errors.summary === '';
   if (contentError) errors.summary ||= describeErrorCode(contentError);
 
-  return errors.summary === '' ? { status: 'valid', content } : { status: 'invalid', errors };
+  return { content, isBlank, errors: errors.summary === '' ? null : errors };
 }

@@ -4,6 +4,7 @@ import { inviteTokenSchema } from '@/lib/schemas/invite';
 import { LIMITS } from '@/lib/schemas/limits';
 import { mediaFileSchema, mediaParentSchema } from '@/lib/schemas/media';
 import { guestRoleSchema, type GuestRole } from '@/lib/schemas/membership';
+import { signUpProfileSchema } from '@/lib/schemas/signUp';
 import { submittedLogTypesSchema } from './logTypes';
 import { TEMPLATE_KEYS } from './templates';
 
@@ -21,9 +22,8 @@ const tokenInput = z.strictObject({ token: inviteTokenSchema });
 /** The input of each server operation. Forms and the server validate with the same schema. */
 export const OPERATION_INPUTS = {
   completeSignUp: z.strictObject({
-    displayName: nameSchema,
+    ...signUpProfileSchema.shape,
     timeZone: timeZoneSchema,
-    referralCode: z.string(),
   }),
   previewAccountDeletion: noInput,
   deleteAccount: noInput,

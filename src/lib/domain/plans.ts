@@ -1,7 +1,7 @@
 import type { Fixation } from '@/lib/schemas/fixation';
 import { LIMITS } from '@/lib/schemas/limits';
 import type { LogType } from '@/lib/schemas/logType';
-import type { Plan, PlanLimit } from '@/lib/schemas/user';
+import type { Plan, PlanLimit, User } from '@/lib/schemas/user';
 import { DAY_MS } from './days';
 import type { ErrorCode } from './errors';
 
@@ -31,6 +31,12 @@ export const ERROR_CODES_BY_LIMIT: Record<PlanLimit, ErrorCode> = {
 /** Whether an upgrade would resolve the error with this `code`. */
 export function isPlanErrorCode(code: ErrorCode): boolean {
   return code === 'over-limit' || Object.values(ERROR_CODES_BY_LIMIT).includes(code);
+}
+
+/** Why `user`, who owns `ownedCount` fixations, cannot create another one, or null. */
+export function findFixationLimitError(user: User, ownedCount: number): ErrorCode | null {
+  if (user.exceededLimits.length > 0) return 'over-limit';
+  return ownedCount >= PLANS[user.plan].limits.fixations ? 'fixation-limit' : null;
 }
 
 /** How many people, the owner included, fit in a fixation whose owner has `plan`. */

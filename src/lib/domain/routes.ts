@@ -1,6 +1,7 @@
 /** The paths that appear in links and notifications. They are part of the public interface. */
 export const routes = {
   fixation: (fixationId: string): string => `/fixations/${fixationId}`,
+  newFixation: (templateKey: string): string => `/fixations/new?template=${templateKey}`,
   chat: (fixationId: string): string => `/fixations/${fixationId}/chat`,
   log: (fixationId: string): string => `/fixations/${fixationId}/log`,
   members: (fixationId: string): string => `/fixations/${fixationId}/members`,
@@ -16,5 +17,6 @@ export const routes = {
   highlight: (month: string): string => `/highlights/${month}`,
   referral: (referralCode: string): string => `/sign-up?referral=${referralCode}`,
   plans: (reason: string): string => `/plans?reason=${reason}`,
+  fixationSearch: (fixationId: string): string => `/search?fixationId=${fixationId}`,
   tagSearch: (tag: string): string => `/search?tag=${encodeURIComponent(tag)}`,
 };

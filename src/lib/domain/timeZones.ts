@@ -37,6 +37,11 @@ export function getLocalDateTime(instant: number, timeZone: string): string {
     .slice(0, 16);
 }
 
+/** The author's wall-clock time, as `HH:mm`. */
+export function getLocalTime({ occurredAt, timeZone }: Occurrence): string {
+  return getLocalDateTime(occurredAt, timeZone).slice(-5);
+}
+
 /** The instant at which clocks in `timeZone` show `localDateTime`. */
 export function getInstant(localDateTime: string, timeZone: string): number {
   const { name, shiftMs } = resolveTimeZone(timeZone);

@@ -21,7 +21,9 @@ function isTimestampLike(value: unknown): value is TimestampLike {
 /** Epoch milliseconds, parsed from a number or from the Timestamp of either Firestore SDK. */
 export const instantSchema = z.union([
   z.number(),
-  z.custom<TimestampLike>(isTimestampLike).transform((timestamp) => timestamp.toMillis()),
+  z
+    .custom<TimestampLike>(isTimestampLike)
+    .transform((timestamp) => Math.floor(timestamp.toMillis())),
 ]);
 
 /** A calendar day with no time zone, as `YYYY-MM-DD`. */

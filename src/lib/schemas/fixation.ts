@@ -13,7 +13,6 @@ export const fixationSchema = z.object({
   archived: z.boolean(),
   createdAt: instantSchema,
   lastLogAt: instantSchema.nullable(),
-  lastLogAuthorId: idSchema.nullable(),
   lastMessageAt: instantSchema.nullable(),
   lastMessageAuthorId: idSchema.nullable(),
 });

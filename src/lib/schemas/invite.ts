@@ -5,6 +5,7 @@ import { guestRoleSchema } from './membership';
 export const inviteTokenSchema = z.string().regex(/^[A-Za-z0-9]{21}$/);
 
 export const inviteSchema = z.object({
+  id: inviteTokenSchema,
   token: inviteTokenSchema,
   /** The client-generated id that makes `createInvite` idempotent. */
   requestId: idSchema,

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema } from './common';
+import { idSchema, instantSchema } from './common';
 
 /** The FSRS state of one flashcard. Instants are epoch milliseconds. */
 const cardScheduleSchema = z.object({
@@ -22,5 +22,7 @@ export const reviewSchema = z.object({
   fixationId: idSchema,
   momentId: idSchema,
   schedules: z.record(z.string(), cardScheduleSchema),
+  /** When the first of the moment's cards is due, so that due cards can be queried. */
+  nextDueAt: instantSchema,
 });
 export type Review = z.infer<typeof reviewSchema>;
