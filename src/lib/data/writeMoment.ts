@@ -1,0 +1,108 @@
+import { runTransaction, serverTimestamp, type Transaction } from 'firebase/firestore';
+import { getMembershipId } from '@/lib/domain/documentIds';
+import { AppError, getErrorCode, type ErrorCode } from '@/lib/domain/errors';
+import { listMediaRefs, readFields } from '@/lib/domain/fields';
+import { buildSearchTerms } from '@/lib/domain/search';
+import { parseDocument, type CollectionName, type DocumentOf } from '@/lib/schemas/collections';
+import type { Draft, Submission } from '@/lib/schemas/draft';
+import { fetchDocument, getReference } from './documents';
+import type { FirebaseClient } from './firebaseClient';
+import { withTimeout } from './timeouts';
+
+/** The outbox retries with its own backoff, so the SDK's five attempts would only delay that. */
+const TRANSACTION_OPTIONS = { maxAttempts: 2 };
+
+async function applySubmission(
+  client: FirebaseClient,
+  transaction: Transaction,
+  draft: Draft,
+  { content, revision }: Submission,
+): Promise<void> {
+  const reference = getReference('moments', draft.id, client);
+  const storedMoment = parseDocument('moments', await transaction.get(reference));
+  if (storedMoment?.revision === revision) return;
+  if (!storedMoment && draft.baseRevision !== null) throw new AppError('moment-deleted');
+  if (
+    storedMoment &&
+    ![draft.baseRevision, ...draft.supersededRevisions].includes(storedMoment.revision)
+  ) {
+    throw new AppError('moment-conflict');
+  }
+
+  const mediaIds = listMediaRefs(readFields(draft.logTypes, content.values)).map(({ id }) => id);
+  const availableIds = [...draft.files.map(({ id }) => id), ...(storedMoment?.mediaIds ?? [])];
+  if (mediaIds.some((id) => !availableIds.includes(id))) throw new AppError('file-missing');
+
+  const fields = {
+    ...content,
+    occurredAt: new Date(content.occurredAt),
+    mediaIds,
+    searchTerms: buildSearchTerms(draft.logTypes, { ...content, authorId: draft.userId }),
+    revision,
+  };
+  if (storedMoment) {
+    transaction.update(reference, { ...fields, editedAt: serverTimestamp() });
+  } else {
+    transaction.set(reference, {
+      ...fields,
+      fixationId: draft.fixationId,
+      authorId: draft.userId,
+      createdAt: serverTimestamp(),
+      editedAt: null,
+    });
+  }
+}
+
+/** Rules give no reason for a denial, so this checks each of their conditions in turn. */
+function explainDenial(client: FirebaseClient, draft: Draft): Promise<ErrorCode> {
+  // A transaction reads from the server even when a listener holds an older copy.
+  const explanation = runTransaction(
+    client.firestore,
+    async (transaction): Promise<ErrorCode> => {
+      const readDocument = async <Name extends CollectionName>(
+        name: Name,
+        id: string,
+      ): Promise<DocumentOf<Name> | null> =>
+        parseDocument(name, await transaction.get(getReference(name, id, client)));
+
+      const membership = await readDocument(
+        'memberships',
+        getMembershipId(draft.fixationId, draft.userId),
+      );
+      if ((await readDocument('fixations', draft.fixationId))?.archived) return 'archived';
+      if (await readDocument('moments', draft.id)) return 'invalid-input';
+      if (membership?.role === 'viewer') return 'viewer-cannot-log';
+      if ((await readDocument('users', draft.userId))?.exceededLimits.length) return 'over-limit';
+      return (await readDocument('momentRecords', draft.id)) ? 'moment-deleted' : 'invalid-input';
+    },
+    TRANSACTION_OPTIONS,
+  );
+
+  return withTimeout(explanation).catch((error) => {
+    if (getErrorCode(error) === 'no-access') return 'removed-from-fixation';
+    throw error;
+  });
+}
+
+/** Resolves once the stored moment has `submission.revision`. Safe to repeat at any point. */
+export async function writeMoment(
+  client: FirebaseClient,
+  draft: Draft,
+  submission: Submission,
+): Promise<void> {
+  try {
+    await withTimeout(
+      runTransaction(
+        client.firestore,
+        (transaction) => applySubmission(client, transaction, draft, submission),
+        TRANSACTION_OPTIONS,
+      ),
+    );
+  } catch (error) {
+    throw getErrorCode(error) === 'no-access'
+      ? new AppError(await explainDenial(client, draft))
+      : error;
+  }
+  // A transaction bypasses open listeners. This read updates them before the pending card goes.
+  await fetchDocument('moments', draft.id, client).catch(() => null);
+}

@@ -1,0 +1,4 @@
+import { createProcessLocks } from './createProcessLocks';
+import type { Locks } from './locks.types';
+
+export const locks: Locks = createProcessLocks();

@@ -1,0 +1,8 @@
+/** `copied` and `downloaded` are what a browser with no share sheet does instead. */
+export type ShareOutcome = 'shared' | 'cancelled' | 'copied' | 'downloaded';
+
+export interface Sharing {
+  shareLink(message: string, url: string): Promise<ShareOutcome>;
+  /** `uri` is a file URI on phones, and a data or object URL on the web. */
+  shareFile(uri: string, fileName: string, mimeType: string): Promise<ShareOutcome>;
+}

@@ -1,0 +1,28 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ShareOutcome, Sharing } from './sharing.types';
+
+/** Null when this browser has no share sheet for `data`, or no longer allows it for this tap. */
+async function openShareSheet(data: ShareData): Promise<ShareOutcome | null> {
+  try {
+    await navigator.share(data);
+    return 'shared';
+  } catch (error) {
+    return (error as Error).name === 'AbortError' ? 'cancelled' : null;
+  }
+}
+
+export const sharing: Sharing = {
+  shareLink: async (message, url) => {
+    const outcome = await openShareSheet({ text: message, url });
+    return outcome ?? ((await setStringAsync(url)) ? 'copied' : 'cancelled');
+  },
+  shareFile: async (uri, fileName, mimeType) => {
+    const blob = await (await fetch(uri)).blob();
+    const outcome = await openShareSheet({
+      files: [new File([blob], fileName, { type: mimeType })],
+    });
+    if (outcome) return outcome;
+    Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
+    return 'downloaded';
+  },
+};

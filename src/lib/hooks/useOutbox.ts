@@ -1,0 +1,43 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { isFinished } from '@/lib/domain/drafts';
+import type { Outbox } from '@/lib/outbox/createOutbox';
+import { getOutbox } from '@/lib/outbox/deviceOutbox';
+import type { SendState } from '@/lib/outbox/types';
+import type { Draft } from '@/lib/schemas/draft';
+import { useUserId } from './useUserId';
+
+export function useOutbox(): Outbox {
+  return getOutbox(useUserId());
+}
+
+/** The unfinished drafts of the fixation `fixationId`, or of all fixations without it. */
+export function useDrafts(fixationId?: string): Draft[] {
+  return useStore(
+    useOutbox().drafts,
+    useShallow(({ items }) =>
+      items.filter(
+        (draft) =>
+          !isFinished(draft) && (fixationId === undefined || draft.fixationId === fixationId),
+      ),
+    ),
+  );
+}
+
+export function useDraft(draftId: string): Draft | undefined {
+  return useStore(useOutbox().drafts, ({ items }) =>
+    items.find((draft) => draft.id === draftId && !isFinished(draft)),
+  );
+}
+
+export function useAreDraftsLoaded(): boolean {
+  return useStore(useOutbox().drafts, ({ isLoaded }) => isLoaded);
+}
+
+export function useUnreadableDraftCount(): number {
+  return useStore(useOutbox().drafts, ({ unreadableKeys }) => unreadableKeys.length);
+}
+
+export function useSendState(recordId: string): SendState | undefined {
+  return useStore(useOutbox().sendStates, (sendStates) => sendStates[recordId]);
+}

@@ -1,0 +1,28 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { setReadMarker, type ReadMarker } from '@/lib/data/members';
+
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+/** Moves `marker` to `unreadAt` while the screen is in view. Null means that nothing is unread. */
+export function useReadMarker(
+  membershipId: string,
+  marker: ReadMarker,
+  unreadAt: number | null,
+): void {
+  const isFocused = useIsFocused();
+  const isForeground = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState === 'active',
+  );
+
+  useEffect(() => {
+    if (!isFocused || !isForeground || unreadAt === null) return;
+    // After a failure the mark stays unread, and the next visit tries again.
+    setReadMarker(membershipId, marker, unreadAt).catch(() => undefined);
+  }, [isFocused, isForeground, membershipId, marker, unreadAt]);
+}

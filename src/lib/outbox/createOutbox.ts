@@ -1,0 +1,89 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { PreparedMedia } from '@/lib/device/media/types';
+import type { SubmittedDraft } from '@/lib/domain/drafts';
+import { draftSchema, type Draft } from '@/lib/schemas/draft';
+import type { MediaParent } from '@/lib/schemas/media';
+import { pendingPostSchema, type PendingPost } from '@/lib/schemas/pendingPost';
+import { submitAsNewMoment } from './copyDraft';
+import { createDraftActions, type DraftActions } from './draftActions';
+import { createDraftQueue } from './draftQueue';
+import { createPostActions, type PostActions } from './postActions';
+import { createRecordStore, type RecordState } from './recordStore';
+import type { OutboxDependencies, SendStates } from './types';
+import { uploadFiles } from './uploadFiles';
+
+/** Everything that one account has written on this device and the server has not confirmed. */
+export interface Outbox extends DraftActions, PostActions {
+  drafts: StoreApi<RecordState<Draft>>;
+  posts: StoreApi<RecordState<PendingPost>>;
+  sendStates: StoreApi<SendStates>;
+  /** Resolves when the stored records have been read. */
+  loaded: Promise<void>;
+  /** Reads a storage key that another tab has changed. */
+  reloadKey(key: string): Promise<void>;
+  flush(): Promise<void>;
+  submitAsNewMoment(draft: SubmittedDraft): Promise<void>;
+  /** Uploads a cover or an avatar now. These are not queued. */
+  uploadImage(fixationId: string | null, parent: MediaParent, image: PreparedMedia): Promise<void>;
+  /** Stops all work and keeps the records for the account's next sign-in. */
+  close(): void;
+  /** Stops all work and removes the account's records and files from the device. */
+  erase(): Promise<void>;
+}
+
+export function createOutbox(dependencies: OutboxDependencies): Outbox {
+  const drafts = createRecordStore(dependencies, 'draft', draftSchema);
+  const posts = createRecordStore(dependencies, 'post', pendingPostSchema);
+  const sendStates = createStore<SendStates>(() => ({}));
+  const queue = createDraftQueue(dependencies, drafts, sendStates);
+  const draftActions = createDraftActions(dependencies, drafts, () => void queue.flush());
+  const postActions = createPostActions(dependencies, posts, sendStates);
+  const loaded = drafts.loadAll().then(posts.loadAll);
+
+  function close(): void {
+    queue.stop();
+    drafts.close();
+    posts.close();
+  }
+
+  return {
+    ...draftActions,
+    ...postActions,
+    drafts: drafts.state,
+    posts: posts.state,
+    sendStates,
+    loaded,
+    close,
+
+    reloadKey: async (key) => {
+      await Promise.all([drafts.reloadKey(key), posts.reloadKey(key)]);
+    },
+
+    flush: async () => {
+      await loaded;
+      await Promise.all([queue.flush(), postActions.removeDeliveredPosts()]);
+    },
+
+    submitAsNewMoment: (draft) => submitAsNewMoment(dependencies, draftActions, draft),
+
+    uploadImage: (fixationId, parent, image) =>
+      uploadFiles(
+        dependencies,
+        { fixationId, parent, files: image.files.map(({ file }) => file) },
+        {
+          readFile: async (fileId) =>
+            image.files.find(({ file }) => file.id === fileId)?.source ?? null,
+        },
+      ),
+
+    erase: async () => {
+      await loaded;
+      close();
+      const records = [...drafts.state.getState().items, ...posts.state.getState().items];
+      await dependencies.fileStore.removeFiles(
+        records.flatMap(({ files }) => files.map(({ id }) => id)),
+      );
+      await Promise.all([drafts.removeAll(), posts.removeAll()]);
+    },
+  };
+}

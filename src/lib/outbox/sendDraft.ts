@@ -1,0 +1,110 @@
+import { splitIntoChunks } from '@/lib/domain/arrays';
+import { listFileIds } from '@/lib/domain/documentIds';
+import { isFinished, type SubmittedDraft } from '@/lib/domain/drafts';
+import { getErrorCode, type ErrorCode } from '@/lib/domain/errors';
+import { listMediaRefs, readFields } from '@/lib/domain/fields';
+import { MAX_FILES_PER_REQUEST } from '@/lib/domain/operations';
+import type { Draft } from '@/lib/schemas/draft';
+import type { RecordStore } from './recordStore';
+import type { OutboxDependencies } from './types';
+import { uploadFiles } from './uploadFiles';
+
+/** Errors that a later attempt can overcome. Any other error blocks the draft. */
+const TRANSIENT_ERROR_CODES: ErrorCode[] = [
+  'unreachable',
+  'upload-failed',
+  'device-full',
+  'signed-out',
+  'unknown',
+];
+
+async function deliverSubmission(
+  dependencies: OutboxDependencies,
+  drafts: RecordStore<Draft>,
+  draft: SubmittedDraft,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
+  const { revision, content } = draft.submission;
+  const usedFileIds = listMediaRefs(readFields(draft.logTypes, content.values)).flatMap(({ id }) =>
+    listFileIds(id),
+  );
+  const files = draft.files.filter(({ id }) => usedFileIds.includes(id));
+
+  if (files.some(({ id }) => !draft.reservedFileIds.includes(id))) {
+    // Recorded before the request, so that a reservation whose reply is lost is still released.
+    await drafts.update(
+      draft.id,
+      (current) =>
+        current && {
+          ...current,
+          reservedFileIds: [...new Set([...current.reservedFileIds, ...files.map(({ id }) => id)])],
+        },
+    );
+  }
+  await uploadFiles(
+    dependencies,
+    { fixationId: draft.fixationId, parent: { kind: 'moment', id: draft.id }, files },
+    {
+      readFile: dependencies.fileStore.readFile,
+      attemptedFileIds: draft.reservedFileIds,
+      onProgress,
+    },
+  );
+
+  // The user may have discarded or saved the draft again during the upload.
+  if ((await drafts.read(draft.id))?.submission?.revision !== revision) return;
+  await dependencies.backend.writeMoment(draft, draft.submission);
+
+  await drafts.update(
+    draft.id,
+    (current) =>
+      current && {
+        ...current,
+        submission: current.submission?.revision === revision ? null : current.submission,
+        baseRevision: revision,
+        reservedFileIds: current.reservedFileIds.filter((id) => !usedFileIds.includes(id)),
+      },
+  );
+}
+
+/** Sends the draft's submission, or blocks it. Rejects only with an error that is worth a retry. */
+export async function sendDraft(
+  dependencies: OutboxDependencies,
+  drafts: RecordStore<Draft>,
+  draft: SubmittedDraft,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
+  try {
+    await deliverSubmission(dependencies, drafts, draft, onProgress);
+  } catch (error) {
+    const errorCode = getErrorCode(error);
+    if (TRANSIENT_ERROR_CODES.includes(errorCode)) throw error;
+    const blockedBy: ErrorCode = errorCode === 'no-access' ? 'removed-from-fixation' : errorCode;
+    await drafts.update(draft.id, (current) =>
+      current?.submission?.revision === draft.submission.revision
+        ? { ...current, submission: { ...draft.submission, blockedBy } }
+        : current,
+    );
+  }
+}
+
+/** Releases a finished draft's unused reservations and local files, then removes its record. */
+export async function cleanUpDraft(
+  { backend, fileStore }: OutboxDependencies,
+  drafts: RecordStore<Draft>,
+  draft: Draft,
+): Promise<void> {
+  for (const fileIds of splitIntoChunks(draft.reservedFileIds, MAX_FILES_PER_REQUEST)) {
+    await backend.releaseMedia(fileIds);
+  }
+  const localFileIds = draft.files.map(({ id }) => id);
+  await fileStore.removeFiles(localFileIds);
+  await drafts.update(draft.id, (current) => {
+    if (!current) return null;
+    // The author may have started a new edit of this moment since the cleanup began.
+    const files = current.files.filter(({ id }) => !localFileIds.includes(id));
+    return isFinished(current) && files.length === 0
+      ? null
+      : { ...current, files, reservedFileIds: [] };
+  });
+}

@@ -1,0 +1,10 @@
+export type ProviderId = 'google.com' | 'apple.com';
+
+export type ProviderResult =
+  { outcome: 'authorized'; idToken: string; rawNonce?: string } | { outcome: 'cancelled' };
+
+/** Obtains a platform's ID token, which the app exchanges with `signInWithCredential`. */
+export interface SignInProvider {
+  id: ProviderId;
+  requestToken(): Promise<ProviderResult>;
+}

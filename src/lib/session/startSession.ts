@@ -1,0 +1,35 @@
+import { subscribeToLogin, type Login } from '@/lib/data/auth';
+import { useComposerStore } from '@/lib/stores/composerStore';
+import { useConnectionStore } from '@/lib/stores/connectionStore';
+import { useJournalStore } from '@/lib/stores/journalStore';
+import { queryClient } from '@/lib/stores/queryClient';
+import { useRecentMomentsStore } from '@/lib/stores/recentMomentsStore';
+import { useSessionStore } from '@/lib/stores/sessionStore';
+import { retainThumbnails } from './retainThumbnails';
+
+function resetCaches(userId: string | null): void {
+  useJournalStore.setState({ ...useJournalStore.getInitialState(), userId });
+  useRecentMomentsStore.setState(useRecentMomentsStore.getInitialState());
+  useConnectionStore.setState(useConnectionStore.getInitialState());
+  useComposerStore.setState({}, true);
+  queryClient.clear();
+  void retainThumbnails([]);
+}
+
+function applyLogin(login: Login | null): void {
+  if (!login || login.userId !== useJournalStore.getState().userId)
+    resetCaches(login?.userId ?? null);
+  useSessionStore.setState({ login, isReady: true });
+}
+
+/** Restores the last login and its cache, then follows Firebase Auth. */
+export async function startSession(): Promise<void> {
+  await Promise.all(
+    [useSessionStore, useJournalStore, useRecentMomentsStore].map((store) =>
+      store.persist.rehydrate(),
+    ),
+  );
+  const { login } = useSessionStore.getState();
+  if (login) applyLogin(login);
+  subscribeToLogin(applyLogin);
+}

@@ -1,0 +1,75 @@
+import { createFixationsSource } from '@/lib/data/fixations';
+import {
+  createConnectionSource,
+  createDocumentSource,
+  type LiveSource,
+  type Unsubscribe,
+} from '@/lib/data/liveSources';
+import { createOwnMembershipsSource } from '@/lib/data/members';
+import { createUserSummariesSource } from '@/lib/data/summaries';
+import type { Fixation } from '@/lib/schemas/fixation';
+import type { User } from '@/lib/schemas/user';
+import { useConnectionStore } from '@/lib/stores/connectionStore';
+import { updateJournal, useJournalStore } from '@/lib/stores/journalStore';
+import { queryClient } from '@/lib/stores/queryClient';
+import { evictOtherFixations } from '@/lib/stores/recentMomentsStore';
+import { signOutAndErase } from './signOut';
+
+function getLastActivityAt({ createdAt, lastLogAt }: Fixation): number {
+  return lastLogAt ?? createdAt;
+}
+
+function storeUser(userId: string, user: User | null): void {
+  const wasAccountDeleted = !user && useJournalStore.getState().user !== null;
+  if (wasAccountDeleted) void signOutAndErase(userId);
+  else updateJournal({ user, isSignUpIncomplete: !user });
+}
+
+function storeFixations(fixations: Fixation[]): void {
+  const fixationIds = fixations.map(({ id }) => id);
+  const hasLostAccess = useJournalStore
+    .getState()
+    .fixations?.some(({ id }) => !fixationIds.includes(id));
+  updateJournal({
+    fixations: [...fixations].sort(
+      (first, second) => getLastActivityAt(second) - getLastActivityAt(first),
+    ),
+  });
+  useConnectionStore.setState({ areFixationsCurrent: true });
+  evictOtherFixations(fixationIds);
+  if (hasLostAccess)
+    queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+}
+
+/** Keeps the journal and connection stores current until the returned function is called. */
+export function syncJournal(userId: string): Unsubscribe {
+  function followSource<Value>(
+    source: LiveSource<Value>,
+    onValue: (value: Value) => void,
+  ): Unsubscribe {
+    // A snapshot can arrive between a sign-out and the unmount that unsubscribes.
+    const isCurrentUser = (): boolean => useJournalStore.getState().userId === userId;
+    return source.subscribe(
+      (value) => isCurrentUser() && onValue(value),
+      (syncError) => isCurrentUser() && useConnectionStore.setState({ syncError }),
+    );
+  }
+
+  const unsubscribes = [
+    followSource(createConnectionSource(userId), (isConnected) =>
+      useConnectionStore.setState(
+        isConnected ? { isOffline: false, syncError: null } : { isOffline: true },
+      ),
+    ),
+    followSource(createDocumentSource('users', userId), (user) => storeUser(userId, user)),
+    followSource(createDocumentSource('trees', userId), (tree) => updateJournal({ tree })),
+    followSource(createOwnMembershipsSource(userId), (memberships) =>
+      updateJournal({ memberships }),
+    ),
+    followSource(createFixationsSource(userId), storeFixations),
+    followSource(createUserSummariesSource(userId), (userSummaries) =>
+      updateJournal({ userSummaries }),
+    ),
+  ];
+  return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+}
