@@ -32,6 +32,8 @@ export default {
     ]),
     borderRadius: { ...mapValues(radii, (radius) => `${radius}px`), sm: '4px', full: '9999px' },
     extend: {
+      // iOS misaligns the text of an input that has a line height.
+      fontSize: { input: `${fontSizes.reading[0]}px` },
       scale: { pressed: String(PRESSED_SCALE) },
       maxWidth: {
         form: `${layout.formWidth}px`,

@@ -1,0 +1,66 @@
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import { colors } from './src/theme/tokens';
+
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.heartwood.journal';
+/** Links to the web app's host open the phone app where it is installed. */
+const APP_LINK_HOSTS = process.env.EXPO_PUBLIC_APP_URL
+  ? [new URL(process.env.EXPO_PUBLIC_APP_URL).hostname]
+  : [];
+const APP_LINK_PATHS = ['/invite', '/fixations', '/moments', '/highlights', '/sign-up'];
+
+const config: ExpoConfig = {
+  name: 'Heartwood',
+  slug: 'heartwood',
+  description: 'A private journal that you keep together.',
+  version: '1.0.0',
+  scheme: 'heartwood',
+  icon: './assets/images/icon.png',
+  userInterfaceStyle: 'dark',
+  backgroundColor: colors.page,
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    associatedDomains: APP_LINK_HOSTS.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // A backup would copy the login and the offline cache off the device.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/monochrome-icon.png',
+      backgroundColor: colors.page,
+    },
+    intentFilters: APP_LINK_HOSTS.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: APP_LINK_PATHS.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
+  },
+  web: { output: 'single', favicon: './assets/images/favicon.png', themeColor: colors.page },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash-icon.png', imageWidth: 160, backgroundColor: colors.page },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Heartwood adds the photos and videos that you choose to your moments.',
+        cameraPermission: 'Heartwood uses the camera when you take a photo or video for a moment.',
+        microphonePermission: 'Heartwood uses the microphone when you record a video for a moment.',
+      },
+    ],
+    'expo-font',
+    'expo-localization',
+    'expo-video',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+  ],
+};
+
+export default config;

@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { MomentCard } from '@/components/moments/MomentCard';
+import { ScanFooter } from '@/components/moments/ScanFooter';
+import { Section } from '@/components/ui/Section';
+import { PendingState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { advanceScan, createDayScan } from '@/lib/data/momentScans';
+import { createYearSummariesSource } from '@/lib/data/summaries';
+import { sumCounts } from '@/lib/domain/counts';
+import { getMonth, getYear } from '@/lib/domain/days';
+import { formatDay } from '@/lib/domain/formatting';
+import { useLiveValue } from '@/lib/hooks/useLiveValue';
+import { useMomentScan } from '@/lib/hooks/useMomentScan';
+import { useToday } from '@/lib/hooks/useNow';
+import type { FixationSummary } from '@/lib/schemas/summary';
+import { MonthGrid } from './MonthGrid';
+import { MonthPicker } from './MonthPicker';
+
+const DAY_PAGE_SIZE = 10;
+
+interface DayMomentsProps {
+  day: string;
+  summaries: FixationSummary[];
+  showsFixationNames: boolean;
+}
+
+function DayMoments({ day, summaries, showsFixationNames }: DayMomentsProps): ReactElement {
+  const activeSummaries = summaries.filter(({ dayCounts }) => dayCounts[day]);
+  const fixationIds = activeSummaries.map(({ fixationId }) => fixationId);
+  // The live counts are part of the key, so the list reloads when a moment is added or deleted.
+  const scan = useMomentScan(
+    [day, fixationIds, activeSummaries.map(({ dayCounts }) => dayCounts[day])],
+    (position) => advanceScan(position ?? createDayScan(fixationIds, [day]), DAY_PAGE_SIZE),
+  );
+  return (
+    <Section title={formatDay(day, 'dayWithWeekday')}>
+      {scan.items?.length === 0 && <Text tone="secondary">No moments on this day.</Text>}
+      {scan.items?.map((moment) => (
+        <MomentCard key={moment.id} moment={moment} showsFixationName={showsFixationNames} />
+      ))}
+      <ScanFooter scan={scan} moreLabel="Show more moments" />
+    </Section>
+  );
+}
+
+interface CalendarViewProps {
+  fixationIds: string[];
+  isSideBySide?: boolean;
+}
+
+export function CalendarView({
+  fixationIds,
+  isSideBySide = false,
+}: CalendarViewProps): ReactElement {
+  const today = useToday();
+  const [month, setMonth] = useState(getMonth(today));
+  const [tappedDay, setTappedDay] = useState<string | null>(null);
+  const {
+    value: summaries,
+    error,
+    retry,
+  } = useLiveValue(createYearSummariesSource(fixationIds, getYear(month)));
+  const dayCounts = sumCounts(summaries?.map((summary) => summary.dayCounts) ?? []);
+  const lastLoggedDay = Object.keys(dayCounts)
+    .filter((day) => getMonth(day) === month)
+    .sort()
+    .at(-1);
+  const selectedDay =
+    tappedDay && getMonth(tappedDay) === month ? tappedDay : (lastLoggedDay ?? null);
+  const paneClass = isSideBySide ? 'flex-1' : '';
+
+  return (
+    <View className={isSideBySide ? 'flex-row items-start gap-6' : 'gap-1'}>
+      <View className={`gap-2 rounded-card bg-card p-3 ${paneClass}`}>
+        <MonthPicker month={month} onChange={setMonth} />
+        <MonthGrid
+          month={month}
+          today={today}
+          dayCounts={dayCounts}
+          selectedDay={selectedDay}
+          onSelectDay={setTappedDay}
+        />
+      </View>
+      <View className={paneClass}>
+        {!summaries && <PendingState error={error} retry={retry} />}
+        {summaries && selectedDay && (
+          <DayMoments
+            day={selectedDay}
+            summaries={summaries}
+            showsFixationNames={fixationIds.length > 1}
+          />
+        )}
+        {summaries && !selectedDay && (
+          <Text tone="secondary" className="py-6 text-center">
+            No moments this month. Days with moments get a dot.
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { EmptyState, PendingState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { VirtualList } from '@/components/ui/VirtualList';
+import { createMessagesSource } from '@/lib/data/conversations';
+import { getDeviceDay } from '@/lib/domain/days';
+import { formatRelativeDay } from '@/lib/domain/formatting';
+import type { FixationAccess } from '@/lib/domain/permissions';
+import { hasUnreadMessages } from '@/lib/domain/unread';
+import { useToday } from '@/lib/hooks/useNow';
+import { usePagedList } from '@/lib/hooks/usePagedList';
+import { useReadMarker } from '@/lib/hooks/useReadMarker';
+import { useThread, type ThreadPost } from '@/lib/hooks/useThread';
+import { MessageCircleIcon } from '@/theme/icons';
+import { MessageBubble } from './MessageBubble';
+
+/** Opens at the newest message, follows new ones from there, and holds still as older ones load. */
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
+
+export function ChatTab(access: FixationAccess): ReactElement {
+  const { fixation, membership } = access;
+  const messages = usePagedList(createMessagesSource(fixation.id));
+  const posts = useThread(messages.items, fixation.id, null);
+  const today = useToday();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  useReadMarker(
+    membership.id,
+    'chatReadAt',
+    messages.items && hasUnreadMessages(access) ? fixation.lastMessageAt : null,
+  );
+
+  const listRef = useRef<FlashListRef<ThreadPost>>(null);
+  const lastUnsentId = posts.at(-1)?.pendingPost?.id;
+  useEffect(() => {
+    if (lastUnsentId) listRef.current?.scrollToEnd({ animated: false });
+  }, [lastUnsentId]);
+
+  if (posts.length === 0) {
+    return messages.items ? (
+      <EmptyState
+        icon={MessageCircleIcon}
+        title="No messages yet"
+        message="Only the people in this fixation can read this chat."
+      />
+    ) : (
+      <PendingState {...messages} />
+    );
+  }
+
+  function renderPost(post: ThreadPost, index: number): ReactElement {
+    const previousPost = posts[index - 1];
+    const day = getDeviceDay(post.createdAt);
+    const startsDay = !previousPost || getDeviceDay(previousPost.createdAt) !== day;
+    return (
+      <>
+        {startsDay && (
+          <Text size="caption" tone="secondary" className="pb-1 pt-4 text-center">
+            {formatRelativeDay(day, today)}
+          </Text>
+        )}
+        <MessageBubble
+          access={access}
+          post={post}
+          startsGroup={startsDay || previousPost.authorId !== post.authorId}
+          isSelected={post.id === selectedId}
+          onToggle={() => setSelectedId(post.id === selectedId ? null : post.id)}
+        />
+      </>
+    );
+  }
+
+  // While older messages exist, the oldest loaded one stays hidden. Its separator and sender line
+  // depend on the message before it, and changing them later would shift the list.
+  const hiddenCount = messages.hasMore ? 1 : 0;
+  return (
+    <VirtualList
+      ref={listRef}
+      data={posts.slice(hiddenCount)}
+      renderRow={(post, index) => renderPost(post, index + hiddenCount)}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onStartReached={messages.loadMore}
+      onStartReachedThreshold={0.2}
+      onVisibleItemChange={messages.setVisibleItem}
+      ListFooterComponent={<View className="h-2" />}
+    />
+  );
+}

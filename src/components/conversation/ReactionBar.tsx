@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import {
+  createOwnReactionSource,
+  createReactionsSource,
+  MAX_LISTED_REACTIONS,
+  setReaction,
+} from '@/lib/data/reactions';
+import type { FixationAccess } from '@/lib/domain/permissions';
+import { useAction } from '@/lib/hooks/useAction';
+import { useLiveValue } from '@/lib/hooks/useLiveValue';
+import { usePerson } from '@/lib/hooks/usePeople';
+import type { Moment } from '@/lib/schemas/moment';
+import { emojiSchema, type Emoji, type Reaction } from '@/lib/schemas/reaction';
+
+function ReactionAuthor({ reaction }: { reaction: Reaction }): ReactElement {
+  const { displayName } = usePerson(reaction.fixationId, reaction.userId);
+  return (
+    <Text size="caption" tone="secondary" numberOfLines={1} className="shrink">
+      {reaction.emoji} {displayName}
+    </Text>
+  );
+}
+
+export function ReactionBar({
+  access: { fixation, membership },
+  moment,
+}: {
+  access: FixationAccess;
+  moment: Moment;
+}): ReactElement {
+  const { value: reactions } = useLiveValue(createReactionsSource(moment));
+  const ownEmoji = useLiveValue(createOwnReactionSource(moment, membership.userId)).value?.[0]
+    ?.emoji;
+  const react = useAction((emoji: Emoji | null) => setReaction(moment, membership.userId, emoji));
+
+  /** A complete list includes this device's latest change, which the server's counts lag behind. */
+  function countReactions(emoji: Emoji): number {
+    if (!reactions || reactions.length === MAX_LISTED_REACTIONS)
+      return moment.reactionCounts[emoji] ?? 0;
+    return reactions.filter((reaction) => reaction.emoji === emoji).length;
+  }
+
+  return (
+    <View className="gap-2 pt-2">
+      <View role="group" aria-label="Reactions" className="flex-row flex-wrap gap-1.5">
+        {emojiSchema.options.map((emoji) => {
+          const count = countReactions(emoji);
+          const isOwn = emoji === ownEmoji;
+          return (
+            <Touchable
+              key={emoji}
+              aria-pressed={isOwn}
+              accessibilityState={{ selected: isOwn }}
+              disabled={fixation.archived}
+              onPress={() => react.run(isOwn ? null : emoji)}
+              className={`min-h-11 min-w-11 grow basis-0 flex-row items-center justify-center gap-1 rounded-chip border tablet:max-w-20 ${isOwn ? 'border-purple bg-purple/20' : 'border-card bg-card'}`}
+            >
+              <Text size="heading">{emoji}</Text>
+              {count > 0 && <Text size="caption">{count}</Text>}
+            </Touchable>
+          );
+        })}
+      </View>
+      <View className="flex-row flex-wrap gap-x-4">
+        {reactions?.map((reaction) => (
+          <ReactionAuthor key={reaction.id} reaction={reaction} />
+        ))}
+      </View>
+    </View>
+  );
+}

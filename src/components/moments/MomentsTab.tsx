@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Column';
+import { EmptyState, LoadingState, PendingState } from '@/components/ui/States';
+import { VirtualList } from '@/components/ui/VirtualList';
+import { hasFlashcards } from '@/lib/domain/flashcards';
+import { canLog, type FixationAccess } from '@/lib/domain/permissions';
+import { routes } from '@/lib/domain/routes';
+import { hasUnreadMoments } from '@/lib/domain/unread';
+import { useMoments } from '@/lib/hooks/useMoments';
+import { useReadMarker } from '@/lib/hooks/useReadMarker';
+import { CloudOffIcon, LayersIcon } from '@/theme/icons';
+import { getTemplateStyle } from '@/theme/templateStyles';
+import { MomentCard } from './MomentCard';
+
+/** The list is newest first, so a new moment must appear at the top instead of above the view. */
+const SCROLL_ANCHORING = { disabled: true };
+
+export function MomentsTab(access: FixationAccess): ReactElement {
+  const { fixation, membership } = access;
+  const moments = useMoments(fixation);
+  useReadMarker(
+    membership.id,
+    'momentsReadAt',
+    hasUnreadMoments(access) && !moments.error ? fixation.lastLogAt : null,
+  );
+
+  if (!moments.items) return <PendingState {...moments} />;
+  if (moments.items.length === 0) {
+    return (
+      <EmptyState
+        icon={getTemplateStyle(fixation.templateKey).icon}
+        title="No moments yet"
+        message={
+          canLog(access)
+            ? 'Log the first one. A photo or a single line is enough.'
+            : 'Moments appear here as soon as someone logs them.'
+        }
+      />
+    );
+  }
+  return (
+    <VirtualList
+      data={moments.items}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onEndReached={moments.loadMore}
+      onEndReachedThreshold={1}
+      onVisibleItemChange={moments.setVisibleItem}
+      renderRow={(moment) => (
+        <View className="pb-3">
+          <MomentCard moment={moment} />
+        </View>
+      )}
+      ListHeaderComponent={
+        hasFlashcards(fixation.logTypes) ? (
+          <Column className="pb-3">
+            <Button
+              variant="secondary"
+              icon={LayersIcon}
+              label="Review flashcards"
+              onPress={() => router.push(routes.review(fixation.id))}
+            />
+          </Column>
+        ) : null
+      }
+      ListFooterComponent={
+        <Column className="pb-3">
+          {moments.error ? (
+            <Banner
+              icon={CloudOffIcon}
+              color="secondary"
+              message="Other moments load when there is a connection."
+            />
+          ) : (
+            moments.hasMore && <LoadingState />
+          )}
+        </Column>
+      }
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { getBlockingErrorCode, type SubmittedDraft } from '@/lib/domain/drafts';
+import { isPlanErrorCode } from '@/lib/domain/plans';
+import { routes } from '@/lib/domain/routes';
+import { useAction } from '@/lib/hooks/useAction';
+import { useOutbox, useSendState } from '@/lib/hooks/useOutbox';
+import { ConflictChoice } from './ConflictChoice';
+
+/** The ways to get a failed or blocked draft sent. */
+export function DraftRecoveryButtons({ draft }: { draft: SubmittedDraft }): ReactElement | null {
+  const outbox = useOutbox();
+  const errorCode = getBlockingErrorCode(draft);
+  const hasFailed = useSendState(draft.id)?.status === 'failed';
+  const retry = useAction(() => outbox.retryDraft(draft.id), { worksOffline: true });
+  const saveAsNew = useAction(() => outbox.submitAsNewMoment(draft), { worksOffline: true });
+
+  if (errorCode === 'moment-conflict') return <ConflictChoice draft={draft} />;
+  if (errorCode === 'moment-deleted')
+    return (
+      <Button
+        label="Save as a new moment"
+        isLoading={saveAsNew.isPending}
+        onPress={saveAsNew.run}
+      />
+    );
+  if (!errorCode && !hasFailed) return null;
+  return (
+    <>
+      {errorCode && isPlanErrorCode(errorCode) && (
+        <Button label="See plans" onPress={() => router.push(routes.plans(errorCode))} />
+      )}
+      <Button variant="secondary" label="Retry" onPress={retry.run} />
+    </>
+  );
+}

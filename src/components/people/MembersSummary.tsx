@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { TouchableLink } from '@/components/ui/TouchableLink';
+import { formatCount } from '@/lib/domain/formatting';
+import { routes } from '@/lib/domain/routes';
+import { useMembers } from '@/lib/hooks/usePeople';
+import type { Fixation } from '@/lib/schemas/fixation';
+import { Avatar } from './Avatar';
+
+const VISIBLE_AVATAR_COUNT = 5;
+
+export function MembersSummary({ fixation }: { fixation: Fixation }): ReactElement {
+  const { items: members = [] } = useMembers(fixation.id, VISIBLE_AVATAR_COUNT);
+  return (
+    <TouchableLink
+      href={routes.members(fixation.id)}
+      className="min-h-11 flex-row items-center rounded-input"
+    >
+      {members.map((member) => (
+        <View key={member.id} className="-mr-2.5 rounded-full border-2 border-page">
+          <Avatar person={member} />
+        </View>
+      ))}
+      <Text tone="secondary" className={members.length > 0 ? 'ml-4' : ''}>
+        {formatCount(fixation.memberIds.length, 'member')}
+      </Text>
+    </TouchableLink>
+  );
+}

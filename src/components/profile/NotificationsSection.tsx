@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/ui/Banner';
+import { RowGroup, ToggleRow } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { setNotificationTopic } from '@/lib/data/users';
+import { describeErrorCode } from '@/lib/domain/errors';
+import { useAction } from '@/lib/hooks/useAction';
+import { useUser } from '@/lib/hooks/useUser';
+import type { NotificationTopic } from '@/lib/schemas/user';
+import { getAppConfig } from '@/lib/services/appConfig';
+
+const TOPIC_LABELS: Record<NotificationTopic, string> = {
+  moments: 'New moments',
+  comments: 'Comments',
+  reactions: 'Reactions',
+  chat: 'Chat messages',
+  invites: 'Refused invites',
+  highlights: 'Monthly highlights',
+};
+
+function TopicToggle({ topic }: { topic: NotificationTopic }): ReactElement {
+  const { id, notificationSettings } = useUser();
+  const change = useAction((isEnabled: boolean) => setNotificationTopic(id, topic, isEnabled));
+  return (
+    <ToggleRow
+      label={TOPIC_LABELS[topic]}
+      isOn={notificationSettings[topic]}
+      onChange={change.run}
+    />
+  );
+}
+
+export function NotificationsSection(): ReactElement {
+  return (
+    <Section title="Notifications">
+      {getAppConfig().pushService ? (
+        <RowGroup>
+          {(Object.keys(TOPIC_LABELS) as NotificationTopic[]).map((topic) => (
+            <TopicToggle key={topic} topic={topic} />
+          ))}
+        </RowGroup>
+      ) : (
+        <Banner message={describeErrorCode('push-unavailable')} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,23 @@
+import { useIsFocused } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useLayout } from '@/lib/hooks/useLayout';
+import { BottomTabs } from './Navigation';
+
+/** On the web, the navigator only stacks inactive tabs, which leaves them reachable by keyboard. */
+function FocusedTab({ children }: { children: ReactElement }): ReactElement {
+  return <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:hidden'}>{children}</View>;
+}
+
+export function TabsLayout(): ReactElement {
+  const { isWide } = useLayout();
+  return (
+    <Tabs
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <FocusedTab>{children}</FocusedTab>}
+      tabBar={() => !isWide && <BottomTabs />}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { Platform } from 'react-native';
+import { getDeviceDay } from '@/lib/domain/days';
+import { formatDay, formatTime } from '@/lib/domain/formatting';
+import { colors } from '@/theme/tokens';
+import { Button } from './Button';
+import type { DateTimeInputComponent } from './DateTimeInput.types';
+
+/** The pickers work on dates in the device's zone, which is how a string with no offset parses. */
+const MODES = {
+  date: {
+    emptyLabel: 'Choose a date',
+    parseValue: (day: string) => new Date(`${day}T12:00:00`),
+    serializeDate: (date: Date) => getDeviceDay(date.getTime()),
+    formatValue: (day: string) => formatDay(day, 'shortDay'),
+  },
+  time: {
+    emptyLabel: 'Choose a time',
+    parseValue: (time: string) => new Date(`${getDeviceDay(Date.now())}T${time}:00`),
+    serializeDate: (date: Date) => date.toTimeString().slice(0, 5),
+    formatValue: formatTime,
+  },
+};
+
+export const DateTimeInput: DateTimeInputComponent = ({ label, mode, value, onChange, maxDay }) => {
+  const { emptyLabel, parseValue, serializeDate, formatValue } = MODES[mode];
+  const pickerProps = {
+    mode,
+    value: value === null ? new Date() : parseValue(value),
+    maximumDate: maxDay === undefined ? undefined : new Date(`${maxDay}T23:59:59`),
+    onValueChange: (_event: unknown, date: Date): void => onChange(serializeDate(date)),
+  };
+
+  // iOS shows its picker inline, and that picker cannot be empty. Android opens a dialog.
+  if (Platform.OS === 'ios' && value !== null) {
+    return (
+      <DateTimePicker
+        {...pickerProps}
+        accessibilityLabel={label}
+        display="compact"
+        themeVariant="dark"
+        accentColor={colors.purple}
+      />
+    );
+  }
+  const valueLabel = value === null ? emptyLabel : formatValue(value);
+  return (
+    <Button
+      variant="secondary"
+      label={valueLabel}
+      aria-label={`${label}: ${valueLabel}`}
+      onPress={() =>
+        Platform.OS === 'ios'
+          ? onChange(serializeDate(new Date()))
+          : DateTimePickerAndroid.open(pickerProps)
+      }
+    />
+  );
+};

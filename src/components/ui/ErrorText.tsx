@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { describeError } from '@/lib/domain/errors';
+import { Text } from './Text';
+
+/** Shows `message`, or the user-facing text of `error`. Renders nothing when both are absent. */
+export function ErrorText({
+  message,
+  error,
+}: {
+  message?: string | null;
+  error?: unknown;
+}): ReactElement | null {
+  const text = message ?? (error ? describeError(error) : null);
+  if (!text) return null;
+  return (
+    <Text role="alert" aria-live="polite" tone="red">
+      {text}
+    </Text>
+  );
+}

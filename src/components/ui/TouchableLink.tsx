@@ -1,0 +1,20 @@
+import { Link, type LinkProps } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Touchable } from './Touchable';
+import type { TouchableProps } from './Touchable.types';
+
+type TouchableLinkProps = TouchableProps & Pick<LinkProps, 'href' | 'replace' | 'dismissTo'>;
+
+/** A `Touchable` that navigates. On the web it is a real anchor. */
+export function TouchableLink({
+  href,
+  replace,
+  dismissTo,
+  ...props
+}: TouchableLinkProps): ReactElement {
+  return (
+    <Link href={href} replace={replace} dismissTo={dismissTo} asChild>
+      <Touchable role="link" {...props} />
+    </Link>
+  );
+}
