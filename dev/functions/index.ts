@@ -1,0 +1,40 @@
+import { HttpsError, onCall, onRequest } from 'firebase-functions/v2/https';
+import * as z from 'zod';
+import { DAY_MS } from '@/lib/domain/days';
+import { planSchema } from '@/lib/schemas/user';
+import { changePlan } from '../../functions/src/accounts/plans';
+import { createFunctions } from '../../functions/src/createFunctions';
+import { runScheduledJobs } from '../../functions/src/scheduledJobs';
+import { localServerServices, REGISTRATIONS_COLLECTION } from './services';
+
+const SUBSCRIPTION_PERIOD_MS = 30 * DAY_MS;
+
+const { api, triggers, context } = createFunctions(localServerServices);
+export { api, triggers };
+
+const devRequestSchema = z.discriminatedUnion('action', [
+  z.object({ action: z.literal('changePlan'), plan: planSchema }),
+  z.object({ action: z.literal('setPushRegistration'), isRegistered: z.boolean() }),
+]);
+
+/** The server side of the billing and push stand-ins. */
+export const devServices = onCall(async ({ auth, data }) => {
+  const request = devRequestSchema.safeParse(data).data;
+  if (!auth) throw new HttpsError('unauthenticated', 'devServices requires an ID token');
+  if (!request) throw new HttpsError('invalid-argument', 'data does not match devRequestSchema');
+
+  if (request.action === 'changePlan') {
+    await changePlan(context, auth.uid, request.plan, Date.now() + SUBSCRIPTION_PERIOD_MS);
+  } else {
+    const registration = context.firestore.collection(REGISTRATIONS_COLLECTION).doc(auth.uid);
+    await (request.isRegistered
+      ? registration.set({ registeredAt: new Date() })
+      : registration.delete());
+  }
+});
+
+/** The emulator never fires `onSchedule`. The optional `now` parameter is in epoch milliseconds. */
+export const devScheduler = onRequest({ timeoutSeconds: 540 }, async (request, response) => {
+  await runScheduledJobs(context, Number(request.query.now ?? Date.now()));
+  response.sendStatus(204);
+});

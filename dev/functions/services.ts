@@ -1,0 +1,19 @@
+import { rm } from 'node:fs/promises';
+import { getFirestore } from 'firebase-admin/firestore';
+import type { ServerServices } from '../../functions/src/context';
+import { getMediaPath } from '../media-server/mediaDirectory';
+
+/** Each emulated function is its own process, so the stand-in keeps its lists in Firestore. */
+export const NOTIFICATIONS_COLLECTION = 'devNotifications';
+export const REGISTRATIONS_COLLECTION = 'devPushRegistrations';
+
+export const localServerServices: Required<ServerServices> = {
+  mediaStore: { remove: (id) => rm(getMediaPath(id), { force: true }) },
+  pushService: {
+    notify: async (userId, payload) => {
+      await getFirestore()
+        .collection(NOTIFICATIONS_COLLECTION)
+        .add({ userId, payload, sentAt: new Date() });
+    },
+  },
+};

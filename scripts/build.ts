@@ -1,0 +1,28 @@
+import { execFileSync } from 'node:child_process';
+import { bundleFunctions } from './bundleFunctions';
+import { copyPublicDirectory } from './copyPublicDirectory';
+import { EXPO_ENVIRONMENT } from './expoEnvironment';
+
+const [targetName = '', ...extraArgs] = process.argv.slice(2);
+
+function exportProject(projectDirectory: string, args: string[]): void {
+  execFileSync('npx', ['expo', 'export', ...args, ...extraArgs, projectDirectory], {
+    stdio: 'inherit',
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
+  });
+}
+
+const TARGETS: Record<string, () => void | Promise<void>> = {
+  web: () => exportProject('.', ['-p', 'web', '--output-dir', 'dist/web']),
+  phones: () => exportProject('.', ['-p', 'android', '-p', 'ios', '--output-dir', 'dist/phones']),
+  functions: () => bundleFunctions('functions/src/index.ts', 'functions/dist'),
+  'dev-web': () => {
+    copyPublicDirectory();
+    exportProject('dev', ['-p', 'web', '--output-dir', 'dist']);
+  },
+};
+
+const buildTarget = TARGETS[targetName];
+if (!buildTarget)
+  throw new Error(`target must be one of ${Object.keys(TARGETS).join(', ')}, not "${targetName}"`);
+void buildTarget();
