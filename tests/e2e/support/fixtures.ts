@@ -1,0 +1,41 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+/** Chromium itself logs every refused or failed request, also one that the app handles. */
+const NETWORK_LOG_PATTERN = /^Failed to load resource/;
+
+function collectErrors(context, errors) {
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text()))
+      errors.push(message.text());
+  });
+  context.on('weberror', (webError) =>
+    errors.push(webError.error().stack ?? webError.error().message),
+  );
+}
+
+export const test = baseTest.extend({
+  /** Every test fails when the app logs an error or throws. */
+  consoleErrors: [
+    async ({ context }, provide) => {
+      const errors = [];
+      collectErrors(context, errors);
+      await provide(errors);
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  /** Opens a page in a separate browser profile, as on another person's device. */
+  openDevice: async ({ browser, consoleErrors }, provide) => {
+    const contexts = [];
+    await provide(async (contextOptions = {}) => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      collectErrors(context, consoleErrors);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+export { expect };
