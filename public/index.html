@@ -9,6 +9,7 @@
     <meta name="color-scheme" content="dark" />
     <meta name="referrer" content="strict-origin" />
     <title>Heartwood</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="icon" href="/icons/icon-192.png" />
     <link rel="apple-touch-icon" href="/icons/icon-192.png" />
     <link rel="preload" href="/fonts/JetBrainsMono-Regular-latin.woff2" as="font" crossorigin />
