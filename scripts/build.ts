@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { bundleFunctions } from './bundleFunctions';
 import { copyPublicDirectory } from './copyPublicDirectory';
 import { EXPO_ENVIRONMENT } from './expoEnvironment';
+import { generateServiceWorker } from './generateServiceWorker';
 
 const [targetName = '', ...extraArgs] = process.argv.slice(2);
 
@@ -13,12 +14,16 @@ function exportProject(projectDirectory: string, args: string[]): void {
 }
 
 const TARGETS: Record<string, () => void | Promise<void>> = {
-  web: () => exportProject('.', ['-p', 'web', '--output-dir', 'dist/web']),
+  web: async () => {
+    exportProject('.', ['-p', 'web', '--output-dir', 'dist/web']);
+    await generateServiceWorker('dist/web');
+  },
   phones: () => exportProject('.', ['-p', 'android', '-p', 'ios', '--output-dir', 'dist/phones']),
   functions: () => bundleFunctions('functions/src/index.ts', 'functions/dist'),
-  'dev-web': () => {
+  'dev-web': async () => {
     copyPublicDirectory();
     exportProject('dev', ['-p', 'web', '--output-dir', 'dist']);
+    await generateServiceWorker('dev/dist');
   },
 };
 

@@ -1,6 +1,7 @@
+import { createProcessLocks } from './createProcessLocks';
 import type { Locks } from './locks.types';
 
-export const locks: Locks = {
+const webLocks: Locks = {
   runExclusive: async (name, callback) => await navigator.locks.request(name, callback),
   tryAcquire: (name) =>
     new Promise((resolve, reject) => {
@@ -12,3 +13,6 @@ export const locks: Locks = {
         .catch(reject);
     }),
 };
+
+// Browsers offer Web Locks only on HTTPS and localhost.
+export const locks: Locks = 'locks' in navigator ? webLocks : createProcessLocks();

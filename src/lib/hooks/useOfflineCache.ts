@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { fetchLatestMoments } from '@/lib/data/moments';
+import { installation } from '@/lib/device/installation';
 import { getThumbnailId } from '@/lib/domain/documentIds';
 import { listMediaRefs, readFields } from '@/lib/domain/fields';
 import type { Fixation } from '@/lib/schemas/fixation';
@@ -63,6 +64,8 @@ export function useOfflineCache(): void {
   const isSynced = useConnectionStore(
     ({ isOffline, areFixationsCurrent }) => areFixationsCurrent && !isOffline,
   );
+
+  useEffect(() => installation.requestPersistentStorage(), []);
 
   useEffect(() => {
     if (isSynced) void prefetchRecentMoments();

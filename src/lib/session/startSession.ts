@@ -1,5 +1,6 @@
 import { subscribeToLogin, type Login } from '@/lib/data/auth';
-import { useComposerStore } from '@/lib/stores/composerStore';
+import { subscribeToOtherTabs } from '@/lib/device/otherTabs';
+import { COMPOSER_STORAGE_KEY, useComposerStore } from '@/lib/stores/composerStore';
 import { useConnectionStore } from '@/lib/stores/connectionStore';
 import { useJournalStore } from '@/lib/stores/journalStore';
 import { queryClient } from '@/lib/stores/queryClient';
@@ -25,11 +26,15 @@ function applyLogin(login: Login | null): void {
 /** Restores the last login and its cache, then follows Firebase Auth. */
 export async function startSession(): Promise<void> {
   await Promise.all(
-    [useSessionStore, useJournalStore, useRecentMomentsStore].map((store) =>
+    [useSessionStore, useJournalStore, useRecentMomentsStore, useComposerStore].map((store) =>
       store.persist.rehydrate(),
     ),
   );
   const { login } = useSessionStore.getState();
   if (login) applyLogin(login);
   subscribeToLogin(applyLogin);
+  // Otherwise this tab's next write would drop the text that another tab has stored.
+  subscribeToOtherTabs((key) => {
+    if (key === COMPOSER_STORAGE_KEY) void useComposerStore.persist.rehydrate();
+  });
 }
