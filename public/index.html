@@ -7,6 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="dark" />
+    <meta name="theme-color" content="#14151a" />
     <meta name="referrer" content="strict-origin" />
     <title>Heartwood</title>
     <link rel="manifest" href="/manifest.webmanifest" />
