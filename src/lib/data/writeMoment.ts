@@ -1,10 +1,11 @@
 import { runTransaction, serverTimestamp, type Transaction } from 'firebase/firestore';
 import { getMembershipId } from '@/lib/domain/documentIds';
+import type { SubmittedDraft } from '@/lib/domain/drafts';
 import { AppError, getErrorCode, type ErrorCode } from '@/lib/domain/errors';
 import { listMediaRefs, readFields } from '@/lib/domain/fields';
 import { buildSearchTerms } from '@/lib/domain/search';
 import { parseDocument, type CollectionName, type DocumentOf } from '@/lib/schemas/collections';
-import type { Draft, Submission } from '@/lib/schemas/draft';
+import type { Draft } from '@/lib/schemas/draft';
 import { fetchDocument, getReference } from './documents';
 import type { FirebaseClient } from './firebaseClient';
 import { withTimeout } from './timeouts';
@@ -12,15 +13,21 @@ import { withTimeout } from './timeouts';
 /** The outbox retries with its own backoff, so the SDK's five attempts would only delay that. */
 const TRANSACTION_OPTIONS = { maxAttempts: 2 };
 
+/** Resolves to false once the user has discarded the submission or saved a newer one. */
+export type IsSubmissionCurrent = () => Promise<boolean>;
+
 async function applySubmission(
   client: FirebaseClient,
   transaction: Transaction,
-  draft: Draft,
-  { content, revision }: Submission,
-): Promise<void> {
+  draft: SubmittedDraft,
+  isSubmissionCurrent: IsSubmissionCurrent,
+): Promise<boolean> {
+  const { content, revision } = draft.submission;
   const reference = getReference('moments', draft.id, client);
   const storedMoment = parseDocument('moments', await transaction.get(reference));
-  if (storedMoment?.revision === revision) return;
+  if (storedMoment?.revision === revision) return true;
+  // On a silent link the read above can return long after its timeout, and after a discard.
+  if (!(await isSubmissionCurrent())) return false;
   if (!storedMoment && draft.baseRevision !== null) throw new AppError('moment-deleted');
   if (
     storedMoment &&
@@ -51,6 +58,7 @@ async function applySubmission(
       editedAt: null,
     });
   }
+  return true;
 }
 
 /** Rules give no reason for a denial, so this checks each of their conditions in turn. */
@@ -84,25 +92,24 @@ function explainDenial(client: FirebaseClient, draft: Draft): Promise<ErrorCode>
   });
 }
 
-/** Resolves once the stored moment has `submission.revision`. Safe to repeat at any point. */
+/** Resolves to whether the stored moment has the submission's revision. Safe to repeat. */
 export async function writeMoment(
   client: FirebaseClient,
-  draft: Draft,
-  submission: Submission,
-): Promise<void> {
-  try {
-    await withTimeout(
-      runTransaction(
-        client.firestore,
-        (transaction) => applySubmission(client, transaction, draft, submission),
-        TRANSACTION_OPTIONS,
-      ),
-    );
-  } catch (error) {
+  draft: SubmittedDraft,
+  isSubmissionCurrent: IsSubmissionCurrent,
+): Promise<boolean> {
+  const isStored = await withTimeout(
+    runTransaction(
+      client.firestore,
+      (transaction) => applySubmission(client, transaction, draft, isSubmissionCurrent),
+      TRANSACTION_OPTIONS,
+    ),
+  ).catch(async (error) => {
     throw getErrorCode(error) === 'no-access'
       ? new AppError(await explainDenial(client, draft))
       : error;
-  }
+  });
   // A transaction bypasses open listeners. This read updates them before the pending card goes.
-  await fetchDocument('moments', draft.id, client).catch(() => null);
+  if (isStored) await fetchDocument('moments', draft.id, client).catch(() => null);
+  return isStored;
 }

@@ -23,6 +23,14 @@ export function isFinished(draft: Draft): boolean {
   return draft.submission === null && draft.form === null;
 }
 
+/** The drafts of `previousDrafts` whose submission is the stored revision in `currentDrafts`. */
+export function listSentDrafts(previousDrafts: Draft[], currentDrafts: Draft[]): SubmittedDraft[] {
+  const storedRevisions = new Set(currentDrafts.map(({ baseRevision }) => baseRevision));
+  return previousDrafts
+    .filter(isSubmitted)
+    .filter(({ submission }) => storedRevisions.has(submission.revision));
+}
+
 /** The moment as it will be stored, for display while `draft` is in the outbox. */
 export function previewMoment(draft: SubmittedDraft, storedMoment?: Moment | null): Moment {
   return {

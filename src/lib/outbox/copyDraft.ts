@@ -1,6 +1,7 @@
 import type { PreparedFile } from '@/lib/device/media/types';
 import { getThumbnailId, listFileIds } from '@/lib/domain/documentIds';
 import type { SubmittedDraft } from '@/lib/domain/drafts';
+import { AppError } from '@/lib/domain/errors';
 import { listMediaRefs, readFields } from '@/lib/domain/fields';
 import { createForm } from '@/lib/domain/momentForm';
 import type { DraftActions } from './draftActions';
@@ -41,6 +42,8 @@ export async function submitAsNewMoment(
   }
 
   const content = { ...draft.submission.content, values };
+  if (readFields(draft.logTypes, values).length === 0 && content.tags.length === 0)
+    throw new AppError('moment-empty');
   // The id derives from the submission, so repeating this after an interruption copies nothing twice.
   const target = {
     id: draft.submission.revision,

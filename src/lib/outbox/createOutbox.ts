@@ -9,8 +9,12 @@ import { createDraftActions, type DraftActions } from './draftActions';
 import { createDraftQueue } from './draftQueue';
 import { createPostActions, type PostActions } from './postActions';
 import { createRecordStore, type RecordState } from './recordStore';
+import { removeOrphanFiles } from './removeOrphanFiles';
 import type { OutboxDependencies, SendStates } from './types';
 import { uploadFiles } from './uploadFiles';
+
+/** A post's files are saved just before its record, so a newer file may be about to get one. */
+const ORPHAN_MIN_AGE_MS = 60_000;
 
 /** Everything that one account has written on this device and the server has not confirmed. */
 export interface Outbox extends DraftActions, PostActions {
@@ -23,6 +27,9 @@ export interface Outbox extends DraftActions, PostActions {
   reloadKey(key: string): Promise<void>;
   flush(): Promise<void>;
   submitAsNewMoment(draft: SubmittedDraft): Promise<void>;
+  discardUnreadableDrafts(): Promise<void>;
+  /** Removes the local files that an interrupted write left without a record. */
+  removeOrphanFiles(): Promise<void>;
   /** Uploads a cover or an avatar now. These are not queued. */
   uploadImage(fixationId: string | null, parent: MediaParent, image: PreparedMedia): Promise<void>;
   /** Stops all work and keeps the records for the account's next sign-in. */
@@ -39,6 +46,10 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
   const draftActions = createDraftActions(dependencies, drafts, () => void queue.flush());
   const postActions = createPostActions(dependencies, posts, sendStates);
   const loaded = drafts.loadAll().then(posts.loadAll);
+
+  function removeOldOrphanFiles(): Promise<void> {
+    return removeOrphanFiles(dependencies, Date.now() - ORPHAN_MIN_AGE_MS);
+  }
 
   function close(): void {
     queue.stop();
@@ -66,6 +77,10 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
 
     submitAsNewMoment: (draft) => submitAsNewMoment(dependencies, draftActions, draft),
 
+    removeOrphanFiles: removeOldOrphanFiles,
+
+    discardUnreadableDrafts: () => drafts.removeUnreadable().then(removeOldOrphanFiles),
+
     uploadImage: (fixationId, parent, image) =>
       uploadFiles(
         dependencies,
@@ -79,11 +94,8 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
     erase: async () => {
       await loaded;
       close();
-      const records = [...drafts.state.getState().items, ...posts.state.getState().items];
-      await dependencies.fileStore.removeFiles(
-        records.flatMap(({ files }) => files.map(({ id }) => id)),
-      );
       await Promise.all([drafts.removeAll(), posts.removeAll()]);
+      await removeOrphanFiles(dependencies, Infinity);
     },
   };
 }

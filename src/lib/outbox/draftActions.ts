@@ -29,6 +29,8 @@ export function createDraftActions(
   drafts: RecordStore<Draft>,
   onQueueChange: () => void,
 ): DraftActions {
+  const { fileStore } = dependencies;
+
   async function upsertDraft(
     target: DraftTarget,
     getChanges: (draft: Draft) => Partial<Draft>,
@@ -41,6 +43,7 @@ export function createDraftActions(
         submission: null,
         files: [],
         reservedFileIds: [],
+        sentFileIds: [],
         ...target,
         ...storedDraft,
         // A finished draft's revisions belong to an earlier edit.
@@ -56,7 +59,13 @@ export function createDraftActions(
     draftId: string,
     getChanges: (draft: Draft) => Partial<Draft>,
   ): Promise<void> {
-    await drafts.update(draftId, (draft) => draft && { ...draft, ...getChanges(draft) });
+    const changedDraft = await drafts.update(
+      draftId,
+      (draft) => draft && { ...draft, ...getChanges(draft) },
+    );
+    // The queue's cleanup needs the server, and a discard must free disk space offline too.
+    if (changedDraft && isFinished(changedDraft))
+      await fileStore.removeFiles(changedDraft.files.map(({ id }) => id));
     onQueueChange();
   }
 
@@ -69,8 +78,12 @@ export function createDraftActions(
         form,
         files: [...files, ...preparedFiles.map(({ file }) => file)],
       }));
-      for (const { file, source } of preparedFiles)
-        await dependencies.fileStore.saveFile(file, source);
+      try {
+        for (const { file, source } of preparedFiles) await fileStore.saveFile(file, source);
+      } catch (error) {
+        await fileStore.removeFiles(preparedFiles.map(({ file }) => file.id));
+        throw error;
+      }
     },
 
     submitDraft: async (target, content) => {

@@ -13,7 +13,10 @@ const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 export interface DraftQueue {
-  /** Attempts every queued draft now. Resolves when each is sent, blocked or due for a retry. */
+  /**
+   * Attempts every queued draft now and resets the backoff. Resolves when each is sent, blocked or
+   * due for a retry.
+   */
   flush(): Promise<void>;
   stop(): void;
 }
@@ -25,6 +28,8 @@ export function createDraftQueue(
 ): DraftQueue {
   const limit = pLimit(SEND_CONCURRENCY);
   const tasksByDraftId = new Map<string, Promise<void>>();
+  const requestedDraftIds = new Set<string>();
+  const failedAtByDraftId = new Map<string, number>();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let isUnreachable = false;
@@ -32,7 +37,7 @@ export function createDraftQueue(
 
   function scheduleRetry(): void {
     if (retryTimer !== undefined || isStopped) return;
-    retryTimer = setTimeout(() => void flush(), retryDelayMs);
+    retryTimer = setTimeout(() => void attemptPendingDrafts(), retryDelayMs);
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
@@ -52,35 +57,43 @@ export function createDraftQueue(
   }
 
   async function attemptDraft(draftId: string): Promise<void> {
+    requestedDraftIds.delete(draftId);
     // After one draft finds the server unreachable, the others wait for the retry.
     if (isUnreachable || isStopped) return;
     try {
       await dependencies.locks.runExclusive(`send:${draftId}`, () => processDraft(draftId));
       sendStates.setState({ [draftId]: undefined });
+      failedAtByDraftId.delete(draftId);
       retryDelayMs = FIRST_RETRY_DELAY_MS;
     } catch (error) {
       const errorCode = getErrorCode(error);
       sendStates.setState({ [draftId]: { status: 'failed', errorCode } });
+      failedAtByDraftId.set(draftId, Date.now());
       isUnreachable ||= errorCode === 'unreachable';
       scheduleRetry();
     }
   }
 
+  /** A request that arrives during an attempt may come after its last read, so it gets another. */
+  async function runRequestedAttempts(draftId: string): Promise<void> {
+    while (requestedDraftIds.has(draftId)) await limit(attemptDraft, draftId);
+    tasksByDraftId.delete(draftId);
+  }
+
   function scheduleDraft({ id }: Draft): Promise<void> {
-    const task =
-      tasksByDraftId.get(id) ?? limit(attemptDraft, id).finally(() => tasksByDraftId.delete(id));
+    requestedDraftIds.add(id);
+    const task = tasksByDraftId.get(id) ?? runRequestedAttempts(id);
     tasksByDraftId.set(id, task);
     return task;
   }
 
-  /** Oldest first, but drafts that failed go last, so that they cannot starve the others. */
+  /** Oldest first, but the most recent failures go last, so that they cannot starve the others. */
   function compareSendOrder(first: Draft, second: Draft): number {
-    const countFailures = ({ id }: Draft): number =>
-      Number(sendStates.getState()[id]?.status === 'failed');
-    return countFailures(first) - countFailures(second) || first.updatedAt - second.updatedAt;
+    const getFailedAt = ({ id }: Draft): number => failedAtByDraftId.get(id) ?? 0;
+    return getFailedAt(first) - getFailedAt(second) || first.updatedAt - second.updatedAt;
   }
 
-  async function flush(): Promise<void> {
+  async function attemptPendingDrafts(): Promise<void> {
     clearTimeout(retryTimer);
     retryTimer = undefined;
     isUnreachable = false;
@@ -88,6 +101,11 @@ export function createDraftQueue(
       .getState()
       .items.filter((draft) => isQueued(draft) || isFinished(draft));
     await Promise.all(pendingDrafts.sort(compareSendOrder).map(scheduleDraft));
+  }
+
+  function flush(): Promise<void> {
+    retryDelayMs = FIRST_RETRY_DELAY_MS;
+    return attemptPendingDrafts();
   }
 
   function stop(): void {

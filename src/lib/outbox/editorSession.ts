@@ -167,8 +167,7 @@ export async function openEditorSession(
     close: async () => {
       await fileQueue;
       // An emptied draft that stays behind is harmless, so a failure here is not reported.
-      if (!isReadOnly && state.getState().hasChanges && parseCurrentForm().isBlank)
-        await discard().catch(() => undefined);
+      if (!isReadOnly && parseCurrentForm().isBlank) await discard().catch(() => undefined);
       releaseLock();
     },
   };

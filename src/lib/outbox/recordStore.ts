@@ -19,14 +19,22 @@ export interface RecordStore<Item> {
   read(id: string): Promise<Item | null>;
   /** Atomically replaces the record with the result of `applyChange`. Null removes it. */
   update(id: string, applyChange: (item: Item | null) => Item | null): Promise<Item | null>;
+  removeUnreadable(): Promise<void>;
   removeAll(): Promise<void>;
   /** Makes every later read and update reject, which stops work that is still in flight. */
   close(): void;
 }
 
+const RECORD_TYPES = ['draft', 'post'] as const;
+
+/** Whether `key` holds a record of any type and any account. */
+export function isRecordKey(key: string): boolean {
+  return RECORD_TYPES.some((typeName) => key.startsWith(`${typeName}:`));
+}
+
 export function createRecordStore<Item extends { id: string }>(
   { userId, storage, locks }: OutboxDependencies,
-  typeName: string,
+  typeName: (typeof RECORD_TYPES)[number],
   schema: ZodType<Item>,
 ): RecordStore<Item> {
   const keyPrefix = `${typeName}:${userId}:`;
@@ -43,8 +51,9 @@ export function createRecordStore<Item extends { id: string }>(
   }
 
   function publishItem(id: string, item: Item | null): void {
-    state.setState(({ items }) => ({
+    state.setState(({ items, unreadableKeys }) => ({
       items: [...items.filter((other) => other.id !== id), ...(item ? [item] : [])],
+      unreadableKeys: unreadableKeys.filter((key) => key !== keyPrefix + id),
     }));
   }
 
@@ -66,7 +75,7 @@ export function createRecordStore<Item extends { id: string }>(
     } catch {
       publishItem(id, null);
       state.setState(({ unreadableKeys }) => ({
-        unreadableKeys: [...new Set([...unreadableKeys, key])],
+        unreadableKeys: [...unreadableKeys, key],
       }));
     }
   }
@@ -93,16 +102,25 @@ export function createRecordStore<Item extends { id: string }>(
     });
   }
 
-  async function removeAll(): Promise<void> {
-    await Promise.all(
-      (await listKeys()).map((key) => locks.runExclusive(key, () => storage.removeItem(key))),
-    );
-    state.setState({ items: [], unreadableKeys: [] });
+  async function removeKeys(keys: string[]): Promise<void> {
+    for (const key of keys) {
+      await locks.runExclusive(key, () => storage.removeItem(key));
+      publishItem(key.slice(keyPrefix.length), null);
+    }
   }
 
   function close(): void {
     isClosed = true;
   }
 
-  return { state, loadAll, reloadKey, read, update, removeAll, close };
+  return {
+    state,
+    loadAll,
+    reloadKey,
+    read,
+    update,
+    close,
+    removeUnreadable: () => removeKeys(state.getState().unreadableKeys),
+    removeAll: async () => removeKeys(await listKeys()),
+  };
 }

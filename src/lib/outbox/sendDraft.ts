@@ -46,14 +46,14 @@ async function deliverSubmission(
     { fixationId: draft.fixationId, parent: { kind: 'moment', id: draft.id }, files },
     {
       readFile: dependencies.fileStore.readFile,
-      attemptedFileIds: draft.reservedFileIds,
+      attemptedFileIds: [...draft.reservedFileIds, ...draft.sentFileIds],
       onProgress,
     },
   );
 
-  // The user may have discarded or saved the draft again during the upload.
-  if ((await drafts.read(draft.id))?.submission?.revision !== revision) return;
-  await dependencies.backend.writeMoment(draft, draft.submission);
+  const isSubmissionCurrent = async (): Promise<boolean> =>
+    (await drafts.read(draft.id))?.submission?.revision === revision;
+  if (!(await dependencies.backend.writeMoment(draft, isSubmissionCurrent))) return;
 
   await drafts.update(
     draft.id,
@@ -63,6 +63,7 @@ async function deliverSubmission(
         submission: current.submission?.revision === revision ? null : current.submission,
         baseRevision: revision,
         reservedFileIds: current.reservedFileIds.filter((id) => !usedFileIds.includes(id)),
+        sentFileIds: files.map(({ id }) => id),
       },
   );
 }

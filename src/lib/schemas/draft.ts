@@ -50,6 +50,8 @@ export const draftSchema = z.object({
   files: z.array(mediaFileSchema),
   /** Files for which a reservation was requested, and which must be released if unused. */
   reservedFileIds: z.array(idSchema),
+  /** Files that an earlier submission attached to the moment, which need no second upload. */
+  sentFileIds: z.array(idSchema).default([]),
   updatedAt: z.number(),
 });
 export type Draft = z.infer<typeof draftSchema>;

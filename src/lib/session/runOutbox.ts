@@ -3,15 +3,18 @@ import { restartConnection } from '@/lib/data/firebaseClient';
 import type { Unsubscribe } from '@/lib/data/liveSources';
 import { subscribeToNetworkChanges } from '@/lib/device/network';
 import { subscribeToOtherTabs } from '@/lib/device/otherTabs';
+import { listSentDrafts } from '@/lib/domain/drafts';
 import { closeOutbox, getOutbox } from '@/lib/outbox/deviceOutbox';
 import { useConnectionStore } from '@/lib/stores/connectionStore';
 import { queryClient } from '@/lib/stores/queryClient';
+import { cacheSentDraft } from './cacheSentDraft';
 import { verifyConnection } from './verifyConnection';
 
 /** Sends queued work at start, on reconnect and on return to the app. */
 export function runOutbox(userId: string): Unsubscribe {
   const outbox = getOutbox(userId);
   void outbox.flush();
+  outbox.removeOrphanFiles().catch((error) => console.warn('Removing orphan files failed', error));
 
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') void outbox.flush();
@@ -28,6 +31,9 @@ export function runOutbox(userId: string): Unsubscribe {
         predicate: ({ state: { status } }) => status === 'error',
       });
     }),
+    outbox.drafts.subscribe(({ items }, previousState) =>
+      listSentDrafts(previousState.items, items).forEach(cacheSentDraft),
+    ),
     outbox.sendStates.subscribe((states, previousStates) => {
       for (const [id, state] of Object.entries(states)) {
         if (state !== previousStates[id] && state?.status === 'failed')

@@ -1,4 +1,5 @@
 import { createFixationsSource } from '@/lib/data/fixations';
+import { isAccountDeleted } from '@/lib/data/isAccountDeleted';
 import {
   createConnectionSource,
   createDocumentSource,
@@ -19,9 +20,15 @@ function getLastActivityAt({ createdAt, lastLogAt }: Fixation): number {
   return lastLogAt ?? createdAt;
 }
 
+async function eraseIfDeleted(userId: string): Promise<void> {
+  // If this check fails, the listener reports the missing document again after a reconnect.
+  const isDeleted = await isAccountDeleted(userId).catch(() => false);
+  if (isDeleted && useJournalStore.getState().userId === userId) await signOutAndErase(userId);
+}
+
+/** `user` is also null for a document that this release cannot parse, which must erase nothing. */
 function storeUser(userId: string, user: User | null): void {
-  const wasAccountDeleted = !user && useJournalStore.getState().user !== null;
-  if (wasAccountDeleted) void signOutAndErase(userId);
+  if (!user && useJournalStore.getState().user !== null) void eraseIfDeleted(userId);
   else updateJournal({ user, isSignUpIncomplete: !user });
 }
 

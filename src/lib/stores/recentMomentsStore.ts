@@ -41,7 +41,10 @@ function insertBounded<Value>(
   return Object.fromEntries([...otherEntries, [key, value] as const].slice(-maxSize));
 }
 
-export function cacheMoments({ id, lastLogAt }: Fixation, latestMoments: Moment[]): void {
+export function cacheMoments(
+  { id, lastLogAt }: Pick<Fixation, 'id' | 'lastLogAt'>,
+  latestMoments: Moment[],
+): void {
   const moments = latestMoments.slice(0, MAX_MOMENTS_PER_FIXATION);
   while (countJsonBytes(moments) > MAX_BYTES_PER_FIXATION) moments.pop();
   const entry = { moments, lastLogAt };
