@@ -1,17 +1,41 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { MomentContentView } from '@/components/moments/MomentContentView';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { PendingState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
 import type { SubmittedDraft } from '@/lib/domain/drafts';
 import { formatDay } from '@/lib/domain/formatting';
 import { useAction } from '@/lib/hooks/useAction';
 import { useFixation } from '@/lib/hooks/useFixations';
 import { useMoment } from '@/lib/hooks/useMoments';
 import { useOutbox } from '@/lib/hooks/useOutbox';
+import type { LogType } from '@/lib/schemas/logType';
+import type { MomentContent } from '@/lib/schemas/moment';
 
-/** Shows the stored version of a moment that `draft` edited from a stale copy. */
+interface VersionProps {
+  title: string;
+  logTypes: LogType[];
+  content: MomentContent;
+  children: ReactNode;
+}
+
+function Version({ title, logTypes, content, children }: VersionProps): ReactElement {
+  return (
+    <Section
+      title={title}
+      action={<Text tone="secondary">{formatDay(content.day, 'shortDay')}</Text>}
+    >
+      <Card>
+        <MomentContentView logTypes={logTypes} content={content} />
+        {children}
+      </Card>
+    </Section>
+  );
+}
+
+/** Shows `draft`, which edited a stale copy, and the stored version, so that the author keeps one. */
 export function ConflictChoice({ draft }: { draft: SubmittedDraft }): ReactElement {
   const outbox = useOutbox();
   const { storedMoment, error, retry } = useMoment(draft.id);
@@ -21,17 +45,21 @@ export function ConflictChoice({ draft }: { draft: SubmittedDraft }): ReactEleme
   });
   const keepStored = useAction(() => outbox.discardDraft(draft.id), { worksOffline: true });
 
-  if (storedMoment === undefined) return <PendingState error={error} retry={retry} />;
   return (
     <>
-      <Button label="Keep my version" onPress={keepOwn.run} />
+      <Version title="Your version" logTypes={logTypes} content={draft.submission.content}>
+        <Button
+          variant="secondary"
+          label="Keep my version"
+          disabled={storedMoment === undefined}
+          onPress={keepOwn.run}
+        />
+      </Version>
+      {storedMoment === undefined && <PendingState error={error} retry={retry} />}
       {storedMoment && (
-        <Section title={`The other version, dated ${formatDay(storedMoment.day, 'shortDay')}`}>
-          <View className="rounded-card bg-page p-4">
-            <MomentContentView logTypes={logTypes} content={storedMoment} />
-          </View>
+        <Version title="The other version" logTypes={logTypes} content={storedMoment}>
           <Button variant="secondary" label="Keep the other version" onPress={keepStored.run} />
-        </Section>
+        </Version>
       )}
     </>
   );

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { getBlockingErrorCode, type SubmittedDraft } from '@/lib/domain/drafts';
 import { isPlanErrorCode } from '@/lib/domain/plans';
 import { routes } from '@/lib/domain/routes';
 import { useAction } from '@/lib/hooks/useAction';
 import { useOutbox, useSendState } from '@/lib/hooks/useOutbox';
-import { ConflictChoice } from './ConflictChoice';
 
 /** The ways to get a failed or blocked draft sent. */
 export function DraftRecoveryButtons({ draft }: { draft: SubmittedDraft }): ReactElement | null {
@@ -16,7 +16,15 @@ export function DraftRecoveryButtons({ draft }: { draft: SubmittedDraft }): Reac
   const retry = useAction(() => outbox.retryDraft(draft.id), { worksOffline: true });
   const saveAsNew = useAction(() => outbox.submitAsNewMoment(draft), { worksOffline: true });
 
-  if (errorCode === 'moment-conflict') return <ConflictChoice draft={draft} />;
+  // Both recoveries can replace the whole draft, which would drop its unsaved changes.
+  if (draft.form && (errorCode === 'moment-conflict' || errorCode === 'moment-deleted'))
+    return (
+      <Text tone="secondary">First choose Edit, and save or discard your unsaved changes.</Text>
+    );
+  if (errorCode === 'moment-conflict')
+    return (
+      <Button label="Compare versions" onPress={() => router.replace(routes.draft(draft.id))} />
+    );
   if (errorCode === 'moment-deleted')
     return (
       <Button

@@ -2,6 +2,7 @@ import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { MomentContentView } from '@/components/moments/MomentContentView';
+import { ConflictChoice } from '@/components/outbox/ConflictChoice';
 import { DraftRecoveryButtons } from '@/components/outbox/DraftRecoveryButtons';
 import { DraftStatus } from '@/components/outbox/DraftStatus';
 import { Button } from '@/components/ui/Button';
@@ -9,15 +10,37 @@ import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { navigateBack } from '@/lib/device/navigation';
-import { isSubmitted } from '@/lib/domain/drafts';
+import { getBlockingErrorCode, isSubmitted } from '@/lib/domain/drafts';
 import { formatDay } from '@/lib/domain/formatting';
 import { routes } from '@/lib/domain/routes';
 import { useAction } from '@/lib/hooks/useAction';
 import { useFixation } from '@/lib/hooks/useFixations';
 import { useAreDraftsLoaded, useDraft, useOutbox } from '@/lib/hooks/useOutbox';
 import { previewDraft } from '@/lib/outbox/previewDraft';
+import type { Draft } from '@/lib/schemas/draft';
 import { requestConfirmation } from '@/lib/stores/confirmationStore';
 import { PencilIcon, TrashIcon } from '@/theme/icons';
+
+function DraftDetails({ draft }: { draft: Draft }): ReactElement {
+  const content = previewDraft(draft);
+  const showsVersions =
+    isSubmitted(draft) && !draft.form && getBlockingErrorCode(draft) === 'moment-conflict';
+  return (
+    <>
+      <Card>
+        <DraftStatus draft={draft} />
+        {isSubmitted(draft) && !showsVersions && <DraftRecoveryButtons draft={draft} />}
+      </Card>
+      {showsVersions ? (
+        <ConflictChoice draft={draft} />
+      ) : (
+        <Section title={formatDay(content.day, 'shortDay')}>
+          <MomentContentView logTypes={draft.logTypes} content={content} />
+        </Section>
+      )}
+    </>
+  );
+}
 
 export function DraftScreen(): ReactElement | null {
   const { draftId } = useLocalSearchParams<{ draftId: string }>();
@@ -43,7 +66,6 @@ export function DraftScreen(): ReactElement | null {
   );
 
   if (!draft) return null;
-  const content = previewDraft(draft);
   return (
     <Screen
       title={fixation?.name ?? 'Unsent moment'}
@@ -69,13 +91,7 @@ export function DraftScreen(): ReactElement | null {
         </View>
       }
     >
-      <Card>
-        <DraftStatus draft={draft} />
-        {isSubmitted(draft) && <DraftRecoveryButtons draft={draft} />}
-      </Card>
-      <Section title={`Your version, dated ${formatDay(content.day, 'shortDay')}`}>
-        <MomentContentView logTypes={draft.logTypes} content={content} />
-      </Section>
+      <DraftDetails draft={draft} />
     </Screen>
   );
 }

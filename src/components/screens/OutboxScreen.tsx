@@ -1,24 +1,22 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { MomentSummary } from '@/components/moments/MomentSummary';
 import { DraftStatus } from '@/components/outbox/DraftStatus';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { QueueProgress } from '@/components/outbox/QueueProgress';
+import { UnreadableDraftsBanner } from '@/components/outbox/UnreadableDraftsBanner';
 import { Column } from '@/components/ui/Column';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { TouchableLink } from '@/components/ui/TouchableLink';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { isQueued } from '@/lib/domain/drafts';
-import { formatCount, formatDay } from '@/lib/domain/formatting';
+import { formatDay } from '@/lib/domain/formatting';
 import { routes } from '@/lib/domain/routes';
 import { useFixation } from '@/lib/hooks/useFixations';
-import { useDrafts, useOutbox, useUnreadableDraftCount } from '@/lib/hooks/useOutbox';
+import { useAreDraftsLoaded, useDrafts, useUnreadableDraftCount } from '@/lib/hooks/useOutbox';
 import { previewDraft } from '@/lib/outbox/previewDraft';
 import type { Draft } from '@/lib/schemas/draft';
-import { CheckIcon, CircleAlertIcon } from '@/theme/icons';
+import { CheckIcon } from '@/theme/icons';
 
 function DraftCard({ draft }: { draft: Draft }): ReactElement {
   const fixation = useFixation(draft.fixationId);
@@ -35,21 +33,10 @@ function DraftCard({ draft }: { draft: Draft }): ReactElement {
   );
 }
 
-function QueueProgress({ queuedCount }: { queuedCount: number }): ReactElement {
-  const outbox = useOutbox();
-  const [initialCount] = useState(queuedCount);
-  return (
-    <Card>
-      <Text>{formatCount(queuedCount, 'moment')} left to send</Text>
-      <ProgressBar label="Sending moments" fraction={1 - queuedCount / initialCount} />
-      <Button variant="secondary" label="Send now" onPress={outbox.flush} />
-    </Card>
-  );
-}
-
 export function OutboxScreen(): ReactElement {
   const drafts = [...useDrafts()].sort((first, second) => second.updatedAt - first.updatedAt);
   const unreadableCount = useUnreadableDraftCount();
+  const isEmpty = useAreDraftsLoaded() && drafts.length + unreadableCount === 0;
   const queuedCount = drafts.filter(isQueued).length;
 
   return (
@@ -60,14 +47,8 @@ export function OutboxScreen(): ReactElement {
         ListHeaderComponent={
           <Column className="gap-3 pb-3">
             {queuedCount > 0 && <QueueProgress queuedCount={queuedCount} />}
-            {unreadableCount > 0 && (
-              <Banner
-                icon={CircleAlertIcon}
-                color="orange"
-                message={`${formatCount(unreadableCount, 'draft')} can't be opened by this version of Heartwood. Nothing was removed, so update the app and look again.`}
-              />
-            )}
-            {drafts.length + unreadableCount === 0 && (
+            <UnreadableDraftsBanner />
+            {isEmpty && (
               <EmptyState
                 icon={CheckIcon}
                 title="Everything is sent"
