@@ -1,0 +1,132 @@
+import { REQUEST_TIMEOUT_MS } from '@/lib/data/timeouts';
+import { queryData } from '../../support/testData';
+import { getButton, getField, getText } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import {
+  confirmDialog,
+  expectNoStoredDrafts,
+  expectStoredNotes,
+  getLink,
+  goOffline,
+  isBackendUrl,
+  logMoment,
+  openJournal,
+  openUnsentDraft,
+} from './offlineActions';
+
+function getUnreachableAlert(page) {
+  return page.getByRole('alert').filter({ hasText: "Heartwood can't be reached" });
+}
+
+/** Holds every new backend request unanswered. The returned function lets them all through. */
+async function silenceLink(page) {
+  let restoreLink;
+  const restoration = new Promise((resolve) => (restoreLink = resolve));
+  await page.route(isBackendUrl, (route) => restoration.then(() => route.continue()));
+  return restoreLink;
+}
+
+async function expectNoSpinner(page) {
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0, {
+    timeout: REQUEST_TIMEOUT_MS / 2,
+  });
+}
+
+test('offline, reacting, commenting, deleting and chatting are refused at once', async ({
+  page,
+}) => {
+  await openJournal(page, { note: 'Before the trip' });
+  await goOffline(page);
+
+  await getLink(page, 'Before the trip').click();
+  await getButton(page, '🔥').click();
+  await expect(getUnreachableAlert(page)).toBeVisible();
+  await getField(page, 'Comment').fill('Lovely');
+  await expect(getButton(page, 'Send')).toBeDisabled();
+  await getButton(page, 'Delete').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Chat' }).click();
+  await getField(page, 'Message').fill('Hello');
+  await expect(getText(page, 'Offline')).toBeVisible();
+  await expect(getButton(page, 'Send')).toBeDisabled();
+});
+
+test('offline, no screen keeps loading', async ({ page }) => {
+  await openJournal(page, { note: 'Before the trip' });
+  await goOffline(page);
+
+  for (const name of ['Calendar', 'Stats', 'Chat']) {
+    await page.getByRole('tab', { name }).click();
+    await expect(page.getByRole('tabpanel', { name })).toContainText('This needs a connection');
+    await expectNoSpinner(page);
+  }
+  await getButton(page, 'Back').click();
+  for (const name of ['Calendar', 'Highlights', 'Profile']) {
+    await getLink(page, name).click();
+    await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+    await expectNoSpinner(page);
+  }
+});
+
+test.describe('on a silent link', () => {
+  test.beforeEach(({ page }) => page.clock.install());
+
+  test('a list and an action end with a message', async ({ page }) => {
+    await openJournal(page);
+    await silenceLink(page);
+    await getButton(page, 'Invite').click();
+    const request = page.waitForRequest(/\/api$/);
+    await getButton(page, 'Create invite link').click();
+    await request;
+
+    await page.clock.fastForward(REQUEST_TIMEOUT_MS);
+
+    await expect(getUnreachableAlert(page)).toBeVisible();
+    await expect(getButton(page, 'Create invite link')).toBeEnabled();
+    await expectNoSpinner(page);
+  });
+
+  test('a chat message is marked as not sent, and arrives once when the link returns', async ({
+    page,
+  }) => {
+    const { fixation } = await openJournal(page);
+    await page.getByRole('tab', { name: 'Chat' }).click();
+    await expect(getText(page, 'No messages yet')).toBeVisible();
+    const restoreLink = await silenceLink(page);
+    await getField(page, 'Message').fill('Anyone there?');
+    await getButton(page, 'Send').click();
+    await expect(getField(page, 'Message')).toHaveValue('');
+
+    await page.clock.fastForward(REQUEST_TIMEOUT_MS);
+    await expect(getText(page, 'Not sent.')).toBeVisible();
+    restoreLink();
+
+    await expect(getText(page, 'Not sent.')).toBeHidden();
+    expect(await queryData('messages', 'fixationId', fixation.id)).toMatchObject([
+      { text: 'Anyone there?' },
+    ]);
+  });
+
+  test('a moment that is discarded while its request hangs is not published later', async ({
+    page,
+  }) => {
+    const { fixation } = await openJournal(page);
+    const restoreLink = await silenceLink(page);
+    await logMoment(page, 'A mistake');
+    await logMoment(page, 'Ferry at dawn');
+    await expect(getText(page, 'Sending')).toHaveCount(2);
+
+    await openUnsentDraft(page, 'A mistake');
+    await getButton(page, 'Discard').click();
+    await confirmDialog(page, 'Discard');
+    await expect(getText(page, '1 moment left to send')).toBeVisible();
+    await page.clock.fastForward(REQUEST_TIMEOUT_MS);
+    await expect(getText(page, 'Waiting to send')).toBeVisible();
+    restoreLink();
+
+    await expectNoStoredDrafts(page);
+    await expectStoredNotes(fixation, ['Ferry at dawn']);
+  });
+});
