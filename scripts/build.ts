@@ -3,6 +3,8 @@ import { bundleFunctions } from './bundleFunctions';
 import { copyPublicDirectory } from './copyPublicDirectory';
 import { EXPO_ENVIRONMENT } from './expoEnvironment';
 import { generateServiceWorker } from './generateServiceWorker';
+import { loadReleaseSettings } from './loadReleaseSettings';
+import { writeAppLinkFiles } from './writeAppLinkFiles';
 
 const [targetName = '', ...extraArgs] = process.argv.slice(2);
 
@@ -15,10 +17,15 @@ function exportProject(projectDirectory: string, args: string[]): void {
 
 const TARGETS: Record<string, () => void | Promise<void>> = {
   web: async () => {
+    loadReleaseSettings();
     exportProject('.', ['-p', 'web', '--output-dir', 'dist/web']);
     await generateServiceWorker('dist/web');
+    writeAppLinkFiles('dist/web');
   },
-  phones: () => exportProject('.', ['-p', 'android', '-p', 'ios', '--output-dir', 'dist/phones']),
+  phones: () => {
+    loadReleaseSettings();
+    exportProject('.', ['-p', 'android', '-p', 'ios', '--output-dir', 'dist/phones']);
+  },
   functions: () => bundleFunctions('functions/src/index.ts', 'functions/dist'),
   'dev-web': async () => {
     copyPublicDirectory();

@@ -4,8 +4,11 @@ import { generateSW } from 'workbox-build';
 /** The deferred screens and the HEIC decoder each exceed Workbox's default of 2 MiB. */
 const MAX_FILE_BYTES = 8_000_000;
 const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}[.@]/;
-/** Paths that the host answers itself: Firebase Hosting's reserved URLs and the app-link files. */
-const HOST_PATH_PATTERNS = [/^\/__\//, /^\/\.well-known\//];
+/**
+ * Paths that the host must answer itself: sign-in redirects, which need their own opener policy,
+ * Firebase Hosting's reserved URLs and the app link files.
+ */
+const HOST_PATH_PATTERNS = [/^\/auth\//, /^\/__\//, /^\/\.well-known\//];
 
 /** Writes a `service-worker.js` that precaches the web export in `buildDirectory`. */
 export async function generateServiceWorker(buildDirectory: string): Promise<void> {
