@@ -10,6 +10,7 @@ export { DeleteAccountScreen } from '@/components/screens/DeleteAccountScreen';
 export { DesignerScreen } from '@/components/screens/DesignerScreen';
 export { DraftScreen } from '@/components/screens/DraftScreen';
 export { EditMomentScreen } from '@/components/screens/EditMomentScreen';
+export { ExportScreen } from '@/components/screens/ExportScreen';
 export { FixationScreen } from '@/components/screens/FixationScreen';
 export { FixationSettingsScreen } from '@/components/screens/FixationSettingsScreen';
 export { HighlightScreen } from '@/components/screens/HighlightScreen';

@@ -1,0 +1,3 @@
+import { createDeferredScreen } from '@/components/shell/deferredLoading';
+
+export default createDeferredScreen('ExportScreen');
