@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { OutboxBanner } from '@/components/outbox/OutboxBanner';
+import { UpdateBanner } from '@/components/outbox/UpdateBanner';
 import { RefusedInviteNotices } from '@/components/people/RefusedInviteNotices';
 import { OverLimitBanner } from '@/components/plans/OverLimitBanner';
 
@@ -10,6 +11,7 @@ export function HomeBanners(): ReactElement {
       <OverLimitBanner />
       <OutboxBanner />
       <RefusedInviteNotices />
+      <UpdateBanner />
     </>
   );
 }

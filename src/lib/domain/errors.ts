@@ -25,6 +25,8 @@ const ERROR_MESSAGES = {
   'account-deleted': 'This account has been deleted.',
   'recent-sign-in-required': 'Sign in again to confirm that it is you.',
   'provider-failed': "That sign-in didn't finish. Try again.",
+  'popup-blocked':
+    'Your browser blocked the sign-in window. Allow pop-ups for Heartwood and try again.',
 
   'referral-unknown': "We don't know that referral code. Correct it or leave it empty.",
   'referral-own': "You can't use your own referral code.",

@@ -1,7 +1,10 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-/** Chromium itself logs every refused or failed request, also one that the app handles. */
-const NETWORK_LOG_PATTERN = /^Failed to load resource/;
+/**
+ * Chromium itself logs every refused or failed request, also one that the app handles. That includes
+ * the connectivity probe of the Firestore SDK, which the content security policy blocks.
+ */
+const NETWORK_LOG_PATTERN = /^Failed to load resource|images\/cleardot\.gif/;
 
 function collectErrors(context, errors) {
   context.on('console', (message) => {
