@@ -2,8 +2,9 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
-import { onCall, type HttpsFunction } from 'firebase-functions/v2/https';
+import { onCall, onRequest, type HttpsFunction } from 'firebase-functions/v2/https';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/v2/scheduler';
+import { buildAppleForwardUrl } from '@/lib/device/signIn/redirects';
 import type { ServerContext, ServerServices } from './context';
 import { handleCall } from './handleCall';
 import { runScheduledJobs } from './scheduledJobs';
@@ -14,6 +15,8 @@ const BACKGROUND_TIMEOUT_SECONDS = 540;
 
 interface HeartwoodFunctions {
   api: HttpsFunction;
+  /** Apple posts its sign-in response here, through a Hosting rewrite. */
+  forwardAppleSignIn: HttpsFunction;
   triggers: Record<string, unknown>;
   runScheduledJobs: ScheduleFunction;
   /** For functions that an entry adds, such as a billing webhook that calls `changePlan`. */
@@ -38,6 +41,11 @@ export function createFunctions(services: ServerServices): HeartwoodFunctions {
 
   return {
     api: onCall((request) => handleCall(context, request)),
+    forwardAppleSignIn: onRequest((request, response) => {
+      const location = buildAppleForwardUrl(request.path, request.body);
+      if (location === null) response.sendStatus(404);
+      else response.redirect(303, location);
+    }),
     triggers: Object.fromEntries(triggers),
     runScheduledJobs: onSchedule(
       { schedule: '*/15 * * * *', timeZone: 'UTC', timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS },

@@ -1,4 +1,4 @@
 import { createFunctions } from './createFunctions';
 
 // Pass the MediaStore and PushService adapters here. See docs/deploying.md.
-export const { api, triggers, runScheduledJobs } = createFunctions({});
+export const { api, forwardAppleSignIn, triggers, runScheduledJobs } = createFunctions({});
