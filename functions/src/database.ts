@@ -1,5 +1,6 @@
 import type {
   DocumentReference,
+  DocumentSnapshot,
   Query,
   QueryDocumentSnapshot,
   Transaction,
@@ -53,16 +54,21 @@ export function buildQuery(
   );
 }
 
+export function readSnapshot(
+  context: ReadContext,
+  collectionName: CollectionName,
+  id: string,
+): Promise<DocumentSnapshot> {
+  const reference = getReference(context, collectionName, id);
+  return context.transaction?.get(reference) ?? reference.get();
+}
+
 export async function readDocument<Name extends CollectionName>(
   context: ReadContext,
   collectionName: Name,
   id: string,
 ): Promise<DocumentOf<Name> | null> {
-  const reference = getReference(context, collectionName, id);
-  return parseDocument(
-    collectionName,
-    await (context.transaction?.get(reference) ?? reference.get()),
-  );
+  return parseDocument(collectionName, await readSnapshot(context, collectionName, id));
 }
 
 export async function readDocuments<Name extends CollectionName>(
@@ -105,8 +111,9 @@ export async function processDocuments(
     throw new AggregateError(errors, `callback failed for ${errors.length} documents`);
 }
 
+/** Reads ids only, because a page of large moments could exceed a function's memory. */
 export async function deleteDocuments(query: Query): Promise<void> {
-  for await (const page of readPages(query)) {
+  for await (const page of readPages(query.select())) {
     const batch = query.firestore.batch();
     page.forEach(({ ref }) => batch.delete(ref));
     await batch.commit();

@@ -2,6 +2,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { listFileIds } from '@/lib/domain/documentIds';
 import { countActiveLogTypes } from '@/lib/domain/plans';
 import { parseDocument, type CollectionName, type DocumentOf } from '@/lib/schemas/collections';
+import type { Moment } from '@/lib/schemas/moment';
 import { copyProfileToMemberships } from './accounts/copyProfile';
 import { refreshExceededLimits } from './accounts/plans';
 import type { ServerContext } from './context';
@@ -24,6 +25,9 @@ type TriggerHandler = (
   change: { before: DocumentSnapshot; after: DocumentSnapshot },
 ) => Promise<void>;
 
+/** False for a task that the change does not need. */
+type OptionalTask = Promise<void> | false;
+
 interface DocumentChange<Document> {
   before: Document | null;
   after: Document | null;
@@ -37,35 +41,48 @@ interface DocumentChange<Document> {
  */
 function createTrigger<Name extends CollectionName>(
   collectionName: Name,
-  startTasks: (
-    context: ServerContext,
-    change: DocumentChange<DocumentOf<Name>>,
-  ) => (Promise<void> | false)[],
+  startTasks: (context: ServerContext, change: DocumentChange<DocumentOf<Name>>) => OptionalTask[],
+  handleMalformedDeletion?: (context: ServerContext, deleted: DocumentSnapshot) => Promise<void>,
 ): TriggerHandler {
   return async (context, change) => {
     const before = parseDocument(collectionName, change.before);
     const after = parseDocument(collectionName, change.after);
     const latest = after ?? before;
-    if (!latest) return;
-    await settleAll(
-      startTasks(context, { before, after, latest }).filter((task) => task !== false),
-    );
+    if (latest) {
+      const tasks = startTasks(context, { before, after, latest });
+      await settleAll(tasks.filter((task) => task !== false));
+    } else if (!change.after.exists) {
+      await handleMalformedDeletion?.(context, change.before);
+    }
   };
 }
 
+function startMomentTasks(
+  context: ServerContext,
+  { before, after, latest }: DocumentChange<Moment>,
+): OptionalTask[] {
+  // Rules require a new revision for every edit, so this is a reaction or comment count update.
+  if (before?.revision === after?.revision) return [];
+  const previousFileIds = before?.mediaIds.flatMap(listFileIds) ?? [];
+  return [
+    reconcileMoment(context, latest.id, latest),
+    syncAttachedMedia(context, { kind: 'moment', id: latest.id }, latest.authorId, previousFileIds),
+    refreshHighlights(context, latest.authorId, [latest.day, before?.day ?? latest.day]),
+    !before && notifyMoment(context, latest),
+    !after && deleteMomentResponses(context, latest.id),
+  ];
+}
+
+/** Rules cannot check list items, so an edit can leave a moment with files and responses malformed. */
+function cleanUpMalformedMoment(context: ServerContext, deleted: DocumentSnapshot): Promise<void> {
+  return settleAll([
+    syncAttachedMedia(context, { kind: 'moment', id: deleted.id }, deleted.get('authorId'), []),
+    deleteMomentResponses(context, deleted.id),
+  ]);
+}
+
 export const TRIGGER_HANDLERS = {
-  moments: createTrigger('moments', (context, { before, after, latest }) => {
-    // Rules require a new revision for every edit, so this is a reaction or comment count update.
-    if (before?.revision === after?.revision) return [];
-    const previousFileIds = before?.mediaIds.flatMap(listFileIds) ?? [];
-    return [
-      reconcileMoment(context, latest.id, latest),
-      syncAttachedMedia(context, { kind: 'moment', id: latest.id }, previousFileIds),
-      refreshHighlights(context, latest.authorId, [latest.day, before?.day ?? latest.day]),
-      !before && notifyMoment(context, latest),
-      !after && deleteMomentResponses(context, latest.id),
-    ];
-  }),
+  moments: createTrigger('moments', startMomentTasks, cleanUpMalformedMoment),
 
   reactions: createTrigger('reactions', (context, { before, latest }) => [
     recountReactions(context, latest.momentId),
@@ -80,7 +97,12 @@ export const TRIGGER_HANDLERS = {
   messages: createTrigger('messages', (context, { before, latest }) => [
     recordLastMessage(context, latest.fixationId),
     latest.imageId !== null &&
-      syncAttachedMedia(context, { kind: 'message', id: latest.id }, listFileIds(latest.imageId)),
+      syncAttachedMedia(
+        context,
+        { kind: 'message', id: latest.id },
+        latest.authorId,
+        listFileIds(latest.imageId),
+      ),
     !before && notifyMessage(context, latest),
   ]),
 
@@ -93,7 +115,12 @@ export const TRIGGER_HANDLERS = {
     return [
       hasShrunk && refreshExceededLimits(context, before.ownerId),
       before.coverId !== after?.coverId &&
-        syncAttachedMedia(context, { kind: 'cover', id: before.id }, listFileIds(before.coverId)),
+        syncAttachedMedia(
+          context,
+          { kind: 'cover', id: before.id },
+          before.ownerId,
+          listFileIds(before.coverId),
+        ),
     ];
   }),
 
@@ -102,7 +129,12 @@ export const TRIGGER_HANDLERS = {
     const hasNewAvatar = before.avatarId !== after.avatarId;
     return [
       hasNewAvatar &&
-        syncAttachedMedia(context, { kind: 'avatar', id: after.id }, listFileIds(before.avatarId)),
+        syncAttachedMedia(
+          context,
+          { kind: 'avatar', id: after.id },
+          after.id,
+          listFileIds(before.avatarId),
+        ),
       (hasNewAvatar || before.displayName !== after.displayName) &&
         copyProfileToMemberships(context, after.id),
       before.timeZone !== after.timeZone && rescheduleHighlight(context, after.id),

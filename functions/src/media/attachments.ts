@@ -8,6 +8,7 @@ import {
   processDocuments,
   readDocument,
   readDocuments,
+  readSnapshot,
   runTransaction,
   settleAll,
 } from '../database';
@@ -16,25 +17,24 @@ import { removeFile } from './removeFile';
 const UNATTACHED_RETENTION_MS = 30 * DAY_MS;
 const SWEEP_CONCURRENCY = 5;
 
-/** The media ids that the parent of `media` refers to. A parent written by another user has none. */
-async function listReferencedIds(
-  context: ServerContext,
-  { parent, ownerId }: Media,
-): Promise<(string | null)[]> {
-  switch (parent.kind) {
-    case 'moment': {
-      const moment = await readDocument(context, 'moments', parent.id);
-      return moment?.authorId === ownerId ? moment.mediaIds : [];
-    }
-    case 'message': {
-      const message = await readDocument(context, 'messages', parent.id);
-      return message?.authorId === ownerId ? [message.imageId] : [];
-    }
-    case 'cover':
-      return [(await readDocument(context, 'fixations', parent.id))?.coverId ?? null];
-    case 'avatar':
-      return [(await readDocument(context, 'users', parent.id))?.avatarId ?? null];
-  }
+const PARENT_FIELDS = {
+  moment: { collectionName: 'moments', field: 'mediaIds' },
+  message: { collectionName: 'messages', field: 'imageId' },
+  cover: { collectionName: 'fixations', field: 'coverId' },
+  avatar: { collectionName: 'users', field: 'avatarId' },
+} as const;
+
+/** Reads the parent without its schema, so that a malformed parent does not lose its files. */
+async function isReferencedByParent(context: ServerContext, media: Media): Promise<boolean> {
+  const { collectionName, field } = PARENT_FIELDS[media.parent.kind];
+  const parent = (await readSnapshot(context, collectionName, media.parent.id)).data();
+  if (!parent) return false;
+  // The client chooses a moment's or message's id, so the id alone does not identify the parent.
+  const matchesReservation =
+    parent.authorId === media.ownerId && parent.fixationId === media.fixationId;
+  if ('authorId' in parent && !matchesReservation) return false;
+  const mediaIds = [parent[field]].flat().filter((id) => typeof id === 'string');
+  return mediaIds.flatMap(listFileIds).includes(media.id);
 }
 
 /**
@@ -49,9 +49,7 @@ export async function attachOrRemoveFile(
   const newStatus = await runTransaction(serverContext, async (context) => {
     const media = await readDocument(context, 'media', fileId);
     if (!media || media.status === 'failed') return media?.status;
-    const isReferenced = (await listReferencedIds(context, media))
-      .flatMap(listFileIds)
-      .includes(fileId);
+    const isReferenced = await isReferencedByParent(context, media);
     if (!isReferenced && keepsPendingUpload && media.status === 'uploading') return media.status;
     const status = isReferenced ? 'ready' : 'failed';
     if (status !== media.status)
@@ -61,15 +59,17 @@ export async function attachOrRemoveFile(
   if (newStatus === 'failed') await removeFile(serverContext, fileId);
 }
 
-/** Finds files by their reservations, never by the ids that a client wrote into `parent`. */
+/** Finds files by the reservations of `ownerId`, never by ids that a client wrote into `parent`. */
 export async function syncAttachedMedia(
   context: ServerContext,
   parent: MediaParent,
+  ownerId: string,
   previousFileIds: string[],
 ): Promise<void> {
   const files = await readDocuments(context, 'media', {
     'parent.kind': parent.kind,
     'parent.id': parent.id,
+    ownerId,
   });
   for (const { id } of files) {
     await attachOrRemoveFile(context, id, { keepsPendingUpload: !previousFileIds.includes(id) });

@@ -67,6 +67,11 @@ export const reserveMedia: OperationHandler<'reserveMedia'> = (serverContext, ca
       );
       if (media.status === 'failed')
         throw new AppError('upload-failed', `media ${media.id} is being removed`);
+      // Restarts the retention period, so that `sweepMedia` does not remove a resumed upload.
+      if (media.status === 'uploading')
+        context.transaction.update(getReference(context, 'media', media.id), {
+          createdAt: new Date(),
+        });
     }
 
     const newFiles = files.filter((_, index) => reservations[index] === null);
