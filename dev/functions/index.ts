@@ -4,6 +4,7 @@ import { DAY_MS } from '@/lib/domain/days';
 import { planSchema } from '@/lib/schemas/user';
 import { changePlan } from '../../functions/src/accounts/plans';
 import { createFunctions } from '../../functions/src/createFunctions';
+import { readDocument } from '../../functions/src/database';
 import { runScheduledJobs } from '../../functions/src/scheduledJobs';
 import { localServerServices, REGISTRATIONS_COLLECTION } from './services';
 
@@ -22,6 +23,8 @@ export const devServices = onCall(async ({ auth, data }) => {
   const request = devRequestSchema.safeParse(data).data;
   if (!auth) throw new HttpsError('unauthenticated', 'devServices requires an ID token');
   if (!request) throw new HttpsError('invalid-argument', 'data does not match devRequestSchema');
+  // The ID token of a deleted account stays valid for up to an hour, and must write nothing.
+  if (!(await readDocument(context, 'users', auth.uid))) return;
 
   if (request.action === 'changePlan') {
     await changePlan(context, auth.uid, request.plan, Date.now() + SUBSCRIPTION_PERIOD_MS);

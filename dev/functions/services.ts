@@ -1,6 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { ServerServices } from '../../functions/src/context';
+import { deleteDocuments } from '../../functions/src/database';
 import { getMediaPath } from '../media-server/mediaDirectory';
 
 /** Each emulated function is its own process, so the stand-in keeps its lists in Firestore. */
@@ -14,6 +15,12 @@ export const localServerServices: Required<ServerServices> = {
       await getFirestore()
         .collection(NOTIFICATIONS_COLLECTION)
         .add({ userId, payload, sentAt: new Date() });
+    },
+    removeUserData: async (userId) => {
+      const notifications = getFirestore().collection(NOTIFICATIONS_COLLECTION);
+      await deleteDocuments(notifications.where('userId', '==', userId));
+      await deleteDocuments(notifications.where('payload.senderId', '==', userId));
+      await getFirestore().collection(REGISTRATIONS_COLLECTION).doc(userId).delete();
     },
   },
 };

@@ -8,7 +8,7 @@ import type { PushService } from '@/lib/services/PushService';
 export interface ServerServices {
   /** On the server, `remove` deletes any file. */
   mediaStore?: Pick<MediaStore, 'remove'>;
-  pushService?: Pick<PushService, 'notify'>;
+  pushService?: Pick<PushService, 'notify' | 'removeUserData'>;
 }
 
 export interface ServerContext extends ServerServices {

@@ -1,3 +1,4 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { routes } from '@/lib/domain/routes';
 import type { Comment } from '@/lib/schemas/comment';
 import type { Message } from '@/lib/schemas/message';
@@ -5,13 +6,15 @@ import type { Moment } from '@/lib/schemas/moment';
 import type { Reaction } from '@/lib/schemas/reaction';
 import type { PushPayload } from '@/lib/services/PushService';
 import type { ServerContext } from '../context';
-import { readDocument, readDocuments } from '../database';
+import { getReference, readDocument, readDocuments } from '../database';
 import { sendNotification } from '../notifications/sendNotification';
 
 /** The authors of this many of a thread's latest comments are notified of a new one. */
 const THREAD_PARTICIPANT_WINDOW = 30;
 
 interface Activity extends Omit<PushPayload, 'title'> {
+  /** The document that the notification announces. It may be deleted before its trigger runs. */
+  subject: DocumentReference;
   fixationId: string;
   senderId: string;
   /** Defaults to every member. */
@@ -19,12 +22,14 @@ interface Activity extends Omit<PushPayload, 'title'> {
 }
 
 async function notifyActivity(context: ServerContext, activity: Activity): Promise<void> {
-  const { fixationId, senderId, recipientIds, ...payload } = activity;
-  const [fixation, sender] = await Promise.all([
+  const { subject, fixationId, recipientIds, ...payload } = activity;
+  const { senderId } = payload;
+  const [subjectSnapshot, fixation, sender] = await Promise.all([
+    subject.get(),
     readDocument(context, 'fixations', fixationId),
     readDocument(context, 'users', senderId),
   ]);
-  if (!fixation || !sender) return;
+  if (!subjectSnapshot.exists || !fixation || !sender) return;
   const otherUserIds = [...new Set(recipientIds ?? fixation.memberIds)].filter(
     (userId) => userId !== senderId,
   );
@@ -37,6 +42,7 @@ async function notifyActivity(context: ServerContext, activity: Activity): Promi
 export function notifyMoment(context: ServerContext, moment: Moment): Promise<void> {
   return notifyActivity(context, {
     id: `moment_${moment.id}`,
+    subject: getReference(context, 'moments', moment.id),
     topic: 'moments',
     body: 'Logged a moment',
     link: routes.moment(moment.id),
@@ -48,6 +54,7 @@ export function notifyMoment(context: ServerContext, moment: Moment): Promise<vo
 export function notifyMessage(context: ServerContext, message: Message): Promise<void> {
   return notifyActivity(context, {
     id: `message_${message.id}`,
+    subject: getReference(context, 'messages', message.id),
     topic: 'chat',
     body: 'Sent a message',
     link: routes.chat(message.fixationId),
@@ -61,6 +68,7 @@ export async function notifyReaction(context: ServerContext, reaction: Reaction)
   if (!moment) return;
   await notifyActivity(context, {
     id: `reaction_${reaction.id}`,
+    subject: getReference(context, 'reactions', reaction.id),
     topic: 'reactions',
     body: 'Reacted to your moment',
     link: routes.moment(moment.id),
@@ -86,6 +94,7 @@ export async function notifyComment(context: ServerContext, comment: Comment): P
   );
   await notifyActivity(context, {
     id: `comment_${comment.id}`,
+    subject: getReference(context, 'comments', comment.id),
     topic: 'comments',
     body: 'Commented on a moment',
     link: routes.moment(momentId),

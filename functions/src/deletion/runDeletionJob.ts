@@ -1,4 +1,3 @@
-import { getMembershipId } from '@/lib/domain/documentIds';
 import type { CollectionName } from '@/lib/schemas/collections';
 import type { ServerContext } from '../context';
 import {
@@ -92,16 +91,7 @@ async function deleteAccountData(context: ServerContext, userId: string): Promis
   await deleteFromCollections(context, ['invites'], { createdBy: userId });
   await clearReferences(context, 'users', 'referredBy', userId);
   await clearReferences(context, 'fixations', 'lastMessageAuthorId', userId);
-}
-
-async function deleteRetainedData(
-  context: ServerContext,
-  fixationId: string,
-  userId: string,
-): Promise<void> {
-  // A stalled job must not delete what the user has written since rejoining.
-  if (await readDocument(context, 'memberships', getMembershipId(fixationId, userId))) return;
-  await deleteContentInScope(context, { fixationId, userId });
+  await context.pushService?.removeUserData(userId);
 }
 
 /** Every step is idempotent, so an interrupted job resumes by running again from the start. */
@@ -110,8 +100,7 @@ export async function runDeletionJob(context: ServerContext, jobId: string): Pro
   if (!target) return;
   if (target.kind === 'fixation') await deleteFixationData(context, target.fixationId);
   if (target.kind === 'account') await deleteAccountData(context, target.userId);
-  if (target.kind === 'retained-content')
-    await deleteRetainedData(context, target.fixationId, target.userId);
+  if (target.kind === 'retained-content') await deleteContentInScope(context, target);
   await getReference(context, 'jobs', jobId).delete();
 }
 

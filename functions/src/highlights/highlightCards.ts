@@ -14,7 +14,7 @@ import {
   runTransaction,
   type TransactionContext,
 } from '../database';
-import { sendNotification } from '../notifications/sendNotification';
+import { logNotificationFailure, sendNotification } from '../notifications/sendNotification';
 
 const USER_CONCURRENCY = 10;
 
@@ -41,9 +41,12 @@ async function writeHighlight(
   if (hasLogs)
     context.transaction.set(reference, { userId: user.id, month, ...buildHighlight(entries) });
   else context.transaction.delete(reference);
-  context.transaction.update(getReference(context, 'users', user.id), {
-    highlightMonths: hasLogs ? FieldValue.arrayUnion(month) : FieldValue.arrayRemove(month),
-  });
+  // Deleting a fixation runs this once per moment, and those runs must not contend for the user.
+  if (hasLogs !== user.highlightMonths.includes(month)) {
+    context.transaction.update(getReference(context, 'users', user.id), {
+      highlightMonths: hasLogs ? FieldValue.arrayUnion(month) : FieldValue.arrayRemove(month),
+    });
+  }
   return hasLogs;
 }
 
@@ -72,10 +75,11 @@ async function generateUserHighlights(
     await sendNotification(serverContext, [userId], null, {
       id: `highlight_${result.month}`,
       topic: 'highlights',
+      senderId: null,
       title: 'Your monthly highlights',
       body: 'A new card is ready',
       link: routes.highlight(result.month),
-    });
+    }).catch(logNotificationFailure);
   }
   await generateUserHighlights(serverContext, userId, now);
 }

@@ -8,7 +8,7 @@ import type { User } from '@/lib/schemas/user';
 import { requireUser } from '../access';
 import type { OperationHandler, ServerContext } from '../context';
 import { getReference, readDocument, runTransaction } from '../database';
-import { sendNotification } from '../notifications/sendNotification';
+import { logNotificationFailure, sendNotification } from '../notifications/sendNotification';
 import { createMembership } from './memberships';
 
 interface OpenInvite {
@@ -89,9 +89,10 @@ export const acceptInvite: OperationHandler<'acceptInvite'> = async (
   await sendNotification(serverContext, [owner.id], invite.fixationId, {
     id: `invite_${invite.requestId}_${guest.id}`,
     topic: 'invites',
+    senderId: guest.id,
     title: 'An invite was refused',
     body: `${guest.displayName} couldn't join because the fixation is full.`,
     link: routes.members(invite.fixationId),
-  });
+  }).catch(logNotificationFailure);
   return { outcome: 'full' };
 };

@@ -3,6 +3,7 @@ import { getMembershipId } from '@/lib/domain/documentIds';
 import type { Role } from '@/lib/schemas/membership';
 import type { User } from '@/lib/schemas/user';
 import { getReference, type TransactionContext } from '../database';
+import { getJobId } from '../deletion/startDeletion';
 
 /** Keeps the membership document and the fixation's `memberIds`, which rules read, consistent. */
 export function createMembership(
@@ -25,6 +26,9 @@ export function createMembership(
     muted: false,
   });
   context.transaction.delete(getReference(context, 'formerMembers', id));
+  // A stalled removal of retained content must not delete what the user writes from now on.
+  const jobId = getJobId({ kind: 'retained-content', fixationId, userId: user.id });
+  context.transaction.delete(getReference(context, 'jobs', jobId));
   context.transaction.update(getReference(context, 'fixations', fixationId), {
     memberIds: FieldValue.arrayUnion(user.id),
   });

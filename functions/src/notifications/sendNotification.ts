@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import * as logger from 'firebase-functions/logger';
 import pLimit from 'p-limit';
 import { DAY_MS } from '@/lib/domain/days';
 import { getMembershipId } from '@/lib/domain/documentIds';
@@ -61,4 +62,9 @@ export async function sendNotification(
 
   const limit = pLimit(RECIPIENT_CONCURRENCY);
   await settleAll(recipientIds.map((userId) => limit(notifyRecipient, userId)));
+}
+
+/** For a caller that has already committed its result, which the app shows without the push. */
+export function logNotificationFailure(error: unknown): void {
+  logger.error('sendNotification failed and is not retried', error);
 }
