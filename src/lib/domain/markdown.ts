@@ -1,20 +1,29 @@
 import MarkdownIt from 'markdown-it';
 
-/** The `zero` preset starts with every rule off, so HTML and images are never parsed. */
-const parser = new MarkdownIt('zero', { breaks: true, linkify: true }).enable([
-  'emphasis',
-  'list',
-  'blockquote',
-  'link',
-  'linkify',
-  'newline',
-  'escape',
-]);
-parser.validateLink = (url) => /^(https?:\/\/|mailto:)/i.test(url);
-// Without a scheme, a missing space as in "went.to" would become a link.
-parser.linkify.set({ fuzzyLink: false });
+type Parser = InstanceType<typeof MarkdownIt>;
+type Token = ReturnType<Parser['parse']>[number];
 
-type Token = ReturnType<typeof parser.parse>[number];
+/** markdown-it silently drops the content of blocks that are nested this deeply. */
+const MAX_NESTING_LEVEL = 19;
+
+/** The `zero` preset starts with every rule off, so HTML and images are never parsed. */
+function createParser(blockRules: string[]): Parser {
+  const parser = new MarkdownIt('zero', { breaks: true, linkify: true });
+  parser.enable([...blockRules, 'emphasis', 'link', 'linkify', 'newline', 'escape']);
+  parser.validateLink = (url) => /^(https?:\/\/|mailto:)/i.test(url);
+  // Without a scheme, a missing space as in "went.to" would become a link.
+  parser.linkify.set({ fuzzyLink: false });
+  return parser;
+}
+
+const blockParser = createParser(['list', 'blockquote']);
+const paragraphParser = createParser([]);
+
+function tokenizeMarkdown(markdown: string): Token[] {
+  const tokens = blockParser.parse(markdown, {});
+  const isTruncated = tokens.some(({ level }) => level >= MAX_NESTING_LEVEL);
+  return isTruncated ? paragraphParser.parse(markdown, {}) : tokens;
+}
 
 /** An HTML element such as `strong` or `li`, or a run of text when `tag` is `text`. */
 export interface MarkdownNode {
@@ -53,7 +62,7 @@ function buildNodeTree(tokens: Token[]): MarkdownNode[] {
 }
 
 export function parseMarkdown(markdown: string): MarkdownNode[] {
-  return buildNodeTree(parser.parse(markdown, {}));
+  return buildNodeTree(tokenizeMarkdown(markdown));
 }
 
 function getNodeText(node: MarkdownNode): string {
@@ -65,9 +74,9 @@ export function convertMarkdownToText(markdown: string): string {
 }
 
 export function convertMarkdownToHtml(markdown: string): string {
-  return parser.render(markdown);
+  return blockParser.renderer.render(tokenizeMarkdown(markdown), blockParser.options, {});
 }
 
 export function escapeHtml(text: string): string {
-  return parser.utils.escapeHtml(text);
+  return blockParser.utils.escapeHtml(text);
 }
