@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { createId } from '@/lib/device/createId';
 import { KIND_RULES } from '@/lib/domain/log-kinds/registry';
-import { createLogType } from '@/lib/domain/logTypes';
+import { createLogType, submittedLogTypeSchema } from '@/lib/domain/logTypes';
 import type { LogKind, LogType } from '@/lib/schemas/logType';
 import { AddLogTypeButton } from './AddLogTypeButton';
 import { LogTypeRow } from './LogTypeRow';
@@ -51,10 +51,12 @@ export function LogTypeDesigner({
     onChange(logTypes.map((logType) => (logType.id === replacement.id ? replacement : logType)));
   }
 
-  function removeLogType(logTypeId: string): void {
-    const storedLogType = storedLogTypes.find(({ id }) => id === logTypeId);
-    if (storedLogType) replaceLogType({ ...storedLogType, removed: true });
-    else onChange(logTypes.filter(({ id }) => id !== logTypeId));
+  function removeLogType(logType: LogType): void {
+    const storedLogType = storedLogTypes.find(({ id }) => id === logType.id);
+    if (!storedLogType) return onChange(logTypes.filter(({ id }) => id !== logType.id));
+    // A removed row has no inputs, so an invalid edit would block Save with no way to correct it.
+    const isValid = submittedLogTypeSchema.safeParse(logType).success;
+    replaceLogType({ ...(isValid ? logType : storedLogType), removed: true });
   }
 
   function moveLogType(fromIndex: number, toIndex: number): void {
@@ -79,7 +81,7 @@ export function LogTypeDesigner({
               onToggle={() => setExpandedId(logType.id === expandedId ? null : logType.id)}
               onChange={replaceLogType}
               onMove={(toIndex) => moveLogType(index, toIndex)}
-              onRemove={() => removeLogType(logType.id)}
+              onRemove={() => removeLogType(logType)}
             />
           </Column>
         )}

@@ -7,7 +7,7 @@ import { CircleAlertIcon } from '@/theme/icons';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   function returnHome(): void {
-    router.dismissTo('/');
+    router.replace('/');
     void retry();
   }
 
