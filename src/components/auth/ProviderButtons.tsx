@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
@@ -15,6 +15,10 @@ interface ProviderButtonsProps {
   onCredential?(credential: Credential): Promise<void>;
 }
 
+function preloadProviders(): void {
+  for (const provider of getAppConfig().signInProviders) provider.preload?.();
+}
+
 export function ProviderButtons({
   providerIds,
   onCredential = signIn,
@@ -28,6 +32,8 @@ export function ProviderButtons({
       if (credential) await onCredential(credential);
     },
   });
+  useEffect(preloadProviders, []);
+  const pendingProvider = authorization.isPending ? authorization.variables : null;
 
   if (providers.length === 0) return null;
   return (
@@ -37,7 +43,9 @@ export function ProviderButtons({
           key={provider.id}
           variant="secondary"
           label={`Continue with ${PROVIDER_NAMES[provider.id]}`}
-          isLoading={authorization.isPending && authorization.variables === provider}
+          isLoading={provider === pendingProvider}
+          // Only one browser session can be open at a time.
+          disabled={pendingProvider !== null && provider !== pendingProvider}
           onPress={() => authorization.mutate(provider)}
         />
       ))}

@@ -12,7 +12,7 @@ import {
   type Auth,
   type AuthCredential,
 } from 'firebase/auth';
-import { AppError } from '@/lib/domain/errors';
+import { AppError, getErrorCode } from '@/lib/domain/errors';
 import { getAppConfig } from '@/lib/services/appConfig';
 import type { SignInProvider } from '@/lib/services/SignInProvider';
 import { authPersistence } from './authPersistence';
@@ -54,16 +54,37 @@ export function createPasswordCredential(email: string, password: string): AuthC
   return EmailAuthProvider.credential(normalizeEmail(email), password);
 }
 
+function throwProviderError(cause: Error & { code?: string }): never {
+  if (cause instanceof AppError) throw cause;
+  const code = cause.code === 'ERR_WEB_BROWSER_BLOCKED' ? 'popup-blocked' : 'provider-failed';
+  throw new AppError(code, cause.message, { cause });
+}
+
 /** Resolves to null when the user cancels. */
 export async function requestProviderCredential(
   provider: SignInProvider,
 ): Promise<AuthCredential | null> {
-  const result = await provider.requestToken();
+  const result = await provider.requestToken().catch(throwProviderError);
   return result.outcome === 'cancelled' ? null : new OAuthProvider(provider.id).credential(result);
 }
 
-export async function signIn(credential: AuthCredential): Promise<void> {
-  await withTimeout(signInWithCredential(getAppConfig().auth, credential));
+/** Firebase refuses a provider's token with the same code as a wrong password. */
+async function waitForVerification(
+  request: Promise<unknown>,
+  { providerId }: AuthCredential,
+): Promise<void> {
+  try {
+    await withTimeout(request);
+  } catch (cause) {
+    const isProviderToken = providerId !== EmailAuthProvider.PROVIDER_ID;
+    if (isProviderToken && getErrorCode(cause) === 'wrong-credentials')
+      throw new AppError('provider-failed', `Firebase refused the ${providerId} token`, { cause });
+    throw cause;
+  }
+}
+
+export function signIn(credential: AuthCredential): Promise<void> {
+  return waitForVerification(signInWithCredential(getAppConfig().auth, credential), credential);
 }
 
 export async function createLogin(email: string, password: string): Promise<void> {
@@ -75,7 +96,7 @@ export async function createLogin(email: string, password: string): Promise<void
 export async function reauthenticate(credential: AuthCredential): Promise<void> {
   const { currentUser } = getAppConfig().auth;
   if (!currentUser) throw new AppError('signed-out');
-  await withTimeout(reauthenticateWithCredential(currentUser, credential));
+  await waitForVerification(reauthenticateWithCredential(currentUser, credential), credential);
 }
 
 export function requestPasswordReset(email: string): Promise<void> {

@@ -6,5 +6,7 @@ export type ProviderResult =
 /** Obtains a platform's ID token, which the app exchanges with `signInWithCredential`. */
 export interface SignInProvider {
   id: ProviderId;
+  /** Called when the button appears: a browser allows a popup only shortly after the press. */
+  preload?(): void;
   requestToken(): Promise<ProviderResult>;
 }
