@@ -1,9 +1,10 @@
-import type {
-  DocumentReference,
-  DocumentSnapshot,
-  Query,
-  QueryDocumentSnapshot,
-  Transaction,
+import {
+  GrpcStatus,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Query,
+  type QueryDocumentSnapshot,
+  type Transaction,
 } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 import {
@@ -25,13 +26,27 @@ export interface TransactionContext extends ServerContext {
 
 type ReadContext = ServerContext & { transaction?: Transaction };
 
+/**
+ * When contention aborts a query, the SDK can resend it in the closed transaction. That fails with
+ * INVALID_ARGUMENT, which the SDK does not retry, so this restores the original status.
+ */
+function rethrowClosedTransactionAsAborted(error: Error & { code?: unknown }): never {
+  const isClosed =
+    error.code === GrpcStatus.INVALID_ARGUMENT &&
+    error.message.includes('Transaction is invalid or closed');
+  throw isClosed ? Object.assign(error, { code: GrpcStatus.ABORTED }) : error;
+}
+
 export function runTransaction<Result>(
   context: ServerContext,
   callback: (context: TransactionContext) => Promise<Result>,
 ): Promise<Result> {
-  return context.firestore.runTransaction((transaction) => callback({ ...context, transaction }), {
-    maxAttempts: MAX_TRANSACTION_ATTEMPTS,
-  });
+  return context.firestore.runTransaction(
+    (transaction) => callback({ ...context, transaction }).catch(rethrowClosedTransactionAsAborted),
+    {
+      maxAttempts: MAX_TRANSACTION_ATTEMPTS,
+    },
+  );
 }
 
 export function getReference(

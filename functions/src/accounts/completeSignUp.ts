@@ -47,7 +47,8 @@ export const completeSignUp: OperationHandler<'completeSignUp'> = (
   runTransaction(serverContext, async (context) => {
     const typedCode = normalizeReferralCode(input.referralCode);
     const existingUser = await readDocument(context, 'users', userId);
-    const referrer = await findUserByReferralCode(context, typedCode);
+    // Codes never change, so they are read outside the transaction and lock no other user.
+    const referrer = await findUserByReferralCode(serverContext, typedCode);
     if (referrer?.id === userId) throw new AppError('referral-own');
     if (existingUser) {
       const isRetry = typedCode === '' || referrer?.id === existingUser.referredBy;
@@ -57,7 +58,7 @@ export const completeSignUp: OperationHandler<'completeSignUp'> = (
     await assertAccountNotDeleted(context, userId);
     if (typedCode !== '' && !referrer) throw new AppError('referral-unknown');
 
-    const referralCode = await generateUnusedReferralCode(context);
+    const referralCode = await generateUnusedReferralCode(serverContext);
     const currentMonth = getMonth(getLocalDateTime(Date.now(), input.timeZone));
     context.transaction.create(getReference(context, 'trees', userId), createTree(userId));
     context.transaction.create(getReference(context, 'users', userId), {
