@@ -61,8 +61,11 @@ async function storeUpload(
 }
 
 const handleError: ErrorRequestHandler = (error, _request, response, next) => {
-  const status = STATUS_BY_ERROR_CODE[getErrorCode(error)];
-  if (status) response.status(status).json({ code: getErrorCode(error) });
+  // The client closed the connection during an upload, so there is nobody to answer.
+  if (error.code === 'ECONNRESET') return;
+  const code = error.type === 'entity.parse.failed' ? 'invalid-input' : getErrorCode(error);
+  const status = STATUS_BY_ERROR_CODE[code];
+  if (status) response.status(status).json({ code });
   else next(error);
 };
 
