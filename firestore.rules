@@ -43,8 +43,11 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
+    // Equals `idSchema`. The functions cannot parse a user or fixation that holds any other id.
     function isId(value) {
-      return value is string && value.matches('[A-Za-z0-9-]{1,128}');
+      let inheritedNames = ['constructor', 'hasOwnProperty', 'isPrototypeOf', 'propertyIsEnumerable',
+        'toLocaleString', 'toString', 'valueOf'];
+      return value is string && value.matches('[A-Za-z0-9-]{1,128}') && !(value in inheritedNames);
     }
 
     function isOptionalId(value) {
@@ -195,8 +198,9 @@ service cloud.firestore {
     }
 
     match /highlights/{id} {
-      allow get, delete: if isCaller(getIdPart(id, 0));
+      allow get: if isCaller(getIdPart(id, 0));
       allow list: if isCaller(resource.data.userId);
+      allow delete: if isCaller(getIdPart(id, 0)) && hasDocument('users', request.auth.uid);
     }
 
     match /trees/{userId} {
