@@ -16,7 +16,8 @@ const MODES = {
   },
   time: {
     emptyLabel: 'Choose a time',
-    parseValue: (time: string) => new Date(`${getDeviceDay(Date.now())}T${time}:00`),
+    // A fixed day, because today may lack an hour when the clocks change.
+    parseValue: (time: string) => new Date(`2025-01-15T${time}:00`),
     serializeDate: (date: Date) => date.toTimeString().slice(0, 5),
     formatValue: formatTime,
   },

@@ -2,13 +2,13 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/lib/hooks/useLayout';
 import { springs } from '@/theme/motion';
-import { Dialog, OverlayContent, type OverlayProps } from './Dialog';
+import { Dialog, OverlayContent, OverlayModal, type OverlayProps } from './Dialog';
 
 const SNAP_POINTS = { regular: ['60%'], large: ['90%'] };
 
@@ -28,17 +28,12 @@ export function Sheet({
 }: OverlayProps & { size?: keyof typeof SNAP_POINTS }): ReactElement {
   const { isWide } = useLayout();
   const insets = useSafeAreaInsets();
+  // An open keyboard would cover most of the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
   if (isWide) return <Dialog {...props} isWide={size === 'large'} />;
 
-  // The modal supplies Android's Back, the web's Escape and focus trap, and a layer above the tabs.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={props.title}
-      onRequestClose={props.onClose}
-    >
+    <OverlayModal {...props}>
       <GestureHandlerRootView>
         <Pressable
           aria-hidden
@@ -64,6 +59,6 @@ export function Sheet({
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </OverlayModal>
   );
 }
