@@ -14,7 +14,8 @@ const config: ExpoConfig = {
   slug: 'heartwood',
   description: 'A private journal that you keep together.',
   version: '1.0.0',
-  scheme: 'heartwood',
+  // Google sign-in redirects to the application id as a scheme.
+  scheme: ['heartwood', APPLICATION_ID],
   icon: './assets/images/icon.png',
   userInterfaceStyle: 'dark',
   backgroundColor: colors.page,
@@ -23,11 +24,18 @@ const config: ExpoConfig = {
     supportsTablet: true,
     associatedDomains: APP_LINK_HOSTS.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The share sheet's "Save Image" action requires this.
+      NSPhotoLibraryAddUsageDescription:
+        'Heartwood saves a highlight card to your photos when you ask it to.',
+    },
   },
   android: {
     package: APPLICATION_ID,
     // A backup would copy the login and the offline cache off the device.
     allowBackup: false,
+    // expo-screen-capture declares this for detecting screenshots, which the app does not do.
+    blockedPermissions: ['android.permission.READ_MEDIA_IMAGES'],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/monochrome-icon.png',
@@ -55,8 +63,14 @@ const config: ExpoConfig = {
         microphonePermission: 'Heartwood uses the microphone when you record a video for a moment.',
       },
     ],
+    [
+      'expo-local-authentication',
+      { faceIDPermission: 'Heartwood uses Face ID to unlock your journal when app lock is on.' },
+    ],
+    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: colors.purple }],
     'expo-font',
-    'expo-localization',
+    // The interface is in English, so its layout is not mirrored.
+    ['expo-localization', { supportsRTL: false }],
     'expo-video',
     'expo-web-browser',
     '@react-native-community/datetimepicker',

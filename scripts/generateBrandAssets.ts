@@ -34,6 +34,13 @@ const BRAND_ASSETS: BrandAsset[] = [
     background: 'transparent',
     isMonochrome: true,
   },
+  {
+    path: 'assets/images/notification-icon.png',
+    size: 96,
+    logoScale: 0.92,
+    background: 'transparent',
+    isMonochrome: true,
+  },
   { path: 'assets/images/splash-icon.png', size: 1024, logoScale: 0.9, background: 'transparent' },
   { path: 'assets/images/favicon.png', size: 96, logoScale: 0.9, background: 'rounded' },
   { path: 'public/icons/icon-192.png', size: 192, logoScale: 0.78, background: 'rounded' },

@@ -4,13 +4,14 @@ import { CoverPicker } from '@/components/fixations/CoverPicker';
 import { DeleteFixationDialog } from '@/components/fixations/DeleteFixationDialog';
 import { withFixationAccess } from '@/components/fixations/withFixationAccess';
 import { LeaveFixationRow } from '@/components/people/LeaveFixationRow';
+import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { NameDialog } from '@/components/ui/NameDialog';
 import { ActionRow, RowGroup, ToggleRow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { updateFixation } from '@/lib/data/fixations';
 import { setMuted } from '@/lib/data/members';
 import { formatCount } from '@/lib/domain/formatting';
-import { canManage, type FixationAccess } from '@/lib/domain/permissions';
+import { canLog, canManage, type FixationAccess } from '@/lib/domain/permissions';
 import { countActiveLogTypes } from '@/lib/domain/plans';
 import { routes } from '@/lib/domain/routes';
 import { useAction } from '@/lib/hooks/useAction';
@@ -82,6 +83,7 @@ function FixationSettings(access: FixationAccess): ReactElement {
           onPress={() => router.push(routes.exportFixation(fixation.id))}
         />
       </RowGroup>
+      {canLog(access) && <ReminderSettings fixationId={fixation.id} />}
       {membership.role === 'owner' ? (
         <RowGroup>
           <ToggleRow

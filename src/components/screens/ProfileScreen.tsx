@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { AppLockSection } from '@/components/lock/AppLockSection';
 import { IdentityCard } from '@/components/profile/IdentityCard';
 import { NotificationsSection } from '@/components/profile/NotificationsSection';
 import { PlanSection } from '@/components/profile/PlanSection';
@@ -24,6 +25,7 @@ export function ProfileScreen(): ReactElement {
         </View>
         <View className="gap-3 desktop:-mt-3 desktop:flex-1">
           <NotificationsSection />
+          <AppLockSection />
           <Section title="Account">
             <RowGroup>
               <ActionRow

@@ -2,6 +2,8 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { AppLockGate } from '@/components/lock/AppLockGate';
+import { NotificationServices } from '@/components/reminders/NotificationServices';
 import { fontFamilies } from '@/theme/tokens';
 import type { PlatformProvidersComponent } from './PlatformProviders.types';
 
@@ -16,7 +18,12 @@ export const PlatformProviders: PlatformProvidersComponent = ({ children }) => {
   return (
     <GestureHandlerRootView>
       <StatusBar style="light" />
-      <KeyboardProvider>{children}</KeyboardProvider>
+      <KeyboardProvider>
+        <AppLockGate>
+          {children}
+          <NotificationServices />
+        </AppLockGate>
+      </KeyboardProvider>
     </GestureHandlerRootView>
   );
 };

@@ -1,0 +1,4 @@
+import type { AppLockSectionComponent } from './AppLockSection.types';
+
+/** Only phones have the app lock. */
+export const AppLockSection: AppLockSectionComponent = () => null;
