@@ -13,7 +13,7 @@ export function ExportOverview(): ReactElement {
         <Row
           icon={NotebookPenIcon}
           label="An album"
-          description="Opens in any browser and prints as a book"
+          description="Read it in a browser, or print it"
         />
         <Row
           icon={ImagesIcon}
@@ -28,7 +28,7 @@ export function ExportOverview(): ReactElement {
         <Row
           icon={ArchiveIcon}
           label="The complete data"
-          description="Moments, reactions, comments and chat, as JSON"
+          description="With comments and chat, as JSON"
         />
       </RowGroup>
       <Text size="caption" tone="secondary">

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -39,6 +40,8 @@ export function ExportProgressCard({
   partNumber: number;
   progress: ExportProgress;
 }): ReactElement {
+  // A sleeping phone suspends the export. A browser may refuse the lock, and releasing it then fails.
+  useKeepAwake('export', { suppressDeactivateWarnings: true });
   const { title, detail, fraction } = describeProgress(progress);
   return (
     <Card>

@@ -7,6 +7,7 @@ import { ExportResult } from '@/components/export/ExportResult';
 import { MissingFiles } from '@/components/export/MissingFiles';
 import { Cover } from '@/components/fixations/Cover';
 import { withFixationAccess } from '@/components/fixations/withFixationAccess';
+import { Banner } from '@/components/ui/Banner';
 import { Logo } from '@/components/ui/Logo';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -18,6 +19,12 @@ import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
 import { useExport, type ExportState } from '@/lib/hooks/useExport';
 import { useFixations } from '@/lib/hooks/useFixations';
 import { useUserId } from '@/lib/hooks/useUserId';
+
+const LEAVE_CONFIRMATION = {
+  title: 'Leave this export?',
+  message: "It isn't all saved yet, and would have to start again.",
+  confirmLabel: 'Leave',
+};
 
 interface ExportFlowProps {
   scope: ExportScope;
@@ -35,7 +42,7 @@ function isUnfinished(state: ExportState): boolean {
 function ExportFlow({ scope, parentPath, children }: ExportFlowProps): ReactElement {
   const controls = useExport(scope);
   const { state, buildPart } = controls;
-  useDiscardGuard(isUnfinished(state));
+  useDiscardGuard(isUnfinished(state), LEAVE_CONFIRMATION);
 
   return (
     <Screen
@@ -45,7 +52,9 @@ function ExportFlow({ scope, parentPath, children }: ExportFlowProps): ReactElem
       footer={<ExportActions controls={controls} onDone={() => navigateBack(parentPath)} />}
     >
       <RowGroup>{children}</RowGroup>
-      {state.status === 'idle' && <ExportOverview />}
+      {state.status === 'idle' && state.partNumber > 1 && (
+        <Banner color="orange" message={`This export is paused before part ${state.partNumber}.`} />
+      )}
       {state.status === 'building' && (
         <ExportProgressCard partNumber={state.partNumber} progress={state.progress} />
       )}
@@ -58,6 +67,7 @@ function ExportFlow({ scope, parentPath, children }: ExportFlowProps): ReactElem
           />
         </>
       )}
+      <ExportOverview />
     </Screen>
   );
 }
@@ -87,7 +97,7 @@ function AccountExport(): ReactElement {
       <Row
         leading={<Logo size={56} />}
         label="Your whole account"
-        description={`Profile, tree, highlights and ${formatCount(fixationCount, 'fixation')}`}
+        description={`${formatCount(fixationCount, 'fixation')}, your profile, tree and highlights`}
       />
     </ExportFlow>
   );

@@ -24,7 +24,7 @@ img::after { content: 'This picture is not in this folder'; position: absolute; 
 .cover svg { width: 3rem; margin-top: 1.5rem; color: ${accent}; }
 h1 { font-size: clamp(2.2rem, 8vw, 3.6rem); line-height: 1.15; }
 .subtitle { font-size: 1.2rem; font-style: italic; }
-.links { display: flex; flex-wrap: wrap; justify-content: center; gap: 0 1.25rem; padding: 0.5rem 0; border-top: 1px solid ${rule}; }
+.links { display: grid; grid-template-columns: repeat(auto-fit, 6.4rem); justify-content: center; text-align: center; padding: 0.5rem 0; border-top: 1px solid ${rule}; }
 .links a { padding: 0.7rem 0; text-decoration: none; }
 
 h2 { margin-top: 3rem; padding-bottom: 0.4rem; border-bottom: 2px solid ${accent}; color: ${accent}; font-size: 1.9rem; }
@@ -32,7 +32,8 @@ h3 { font-size: 1.25rem; }
 article { padding: 1.5rem 0; }
 article + article { border-top: 1px solid ${rule}; }
 article > * + * { margin-top: 0.75rem; }
-article header, .row { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; gap: 0 1rem; }
+article header { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; gap: 0 1rem; }
+.row a { display: block; font-size: 1.25rem; }
 .row { padding: 0.75rem 0; border-bottom: 1px solid ${rule}; }
 
 /* Widths follow the aspect ratios, so the pictures of a row share one height uncropped. */
@@ -55,14 +56,20 @@ dd, .post p { white-space: pre-line; }
 @page { margin: 18mm 20mm 20mm; @bottom-center { content: counter(page); color: ${mutedInk}; font: 8pt ${MONO}; } }
 @page :first { @bottom-center { content: none; } }
 @media print {
-  html { --row-height: 72mm; background: none; font-size: 11pt; }
+  html { --row-height: 85mm; background: none; font-size: 10.5pt; line-height: 1.45; }
   body { max-width: none; min-height: 0; padding: 0; }
-  nav { display: none !important; }
+  .links { display: none; }
   a { color: inherit; text-decoration: none; }
   .cover { height: 98vh; padding: 0; break-after: page; }
   h2, h3, article header { break-after: avoid; }
   article, .pictures, .post, .row { break-inside: avoid; }
-  h2 { margin-top: 1.5rem; }
+  h2 { margin-top: 1rem; }
+  article { display: flow-root; padding: 1rem 0; }
+  article + article { border: none; }
+  article > * + * { margin-top: 0.5rem; }
+  /* Text runs beside a single picture, so that a page holds two or three moments. */
+  .pictures:has(figure:only-child) { float: left; clear: left; width: 55%; margin-right: 1.25rem; }
+  .note, .conversation { display: flow-root; }
   video { display: none; }
 }
 @media screen { .print-only { display: none; } }
