@@ -61,6 +61,14 @@ async function applySubmission(
   return true;
 }
 
+/** Makes a rejection handler that calls `onDenial` when rules refused, and rethrows other errors. */
+function handleDenial<Result>(onDenial: () => Result): (error: unknown) => Result {
+  return (error) => {
+    if (getErrorCode(error) !== 'no-access') throw error;
+    return onDenial();
+  };
+}
+
 /** Rules give no reason for a denial, so this checks each of their conditions in turn. */
 function explainDenial(client: FirebaseClient, draft: Draft): Promise<ErrorCode> {
   // A transaction reads from the server even when a listener holds an older copy.
@@ -81,15 +89,17 @@ function explainDenial(client: FirebaseClient, draft: Draft): Promise<ErrorCode>
       if (await readDocument('moments', draft.id)) return 'invalid-input';
       if (membership?.role === 'viewer') return 'viewer-cannot-log';
       if ((await readDocument('users', draft.userId))?.exceededLimits.length) return 'over-limit';
-      return (await readDocument('momentRecords', draft.id)) ? 'moment-deleted' : 'invalid-input';
+      // Rules deny reading a record until the deletion's trigger has emptied it.
+      const hasRecord = await readDocument('momentRecords', draft.id).then(
+        Boolean,
+        handleDenial(() => true),
+      );
+      return hasRecord ? 'moment-deleted' : 'invalid-input';
     },
     TRANSACTION_OPTIONS,
   );
 
-  return withTimeout(explanation).catch((error) => {
-    if (getErrorCode(error) === 'no-access') return 'removed-from-fixation';
-    throw error;
-  });
+  return withTimeout(explanation).catch(handleDenial((): ErrorCode => 'removed-from-fixation'));
 }
 
 /** Resolves to whether the stored moment has the submission's revision. Safe to repeat. */
@@ -98,17 +108,22 @@ export async function writeMoment(
   draft: SubmittedDraft,
   isSubmissionCurrent: IsSubmissionCurrent,
 ): Promise<boolean> {
-  const isStored = await withTimeout(
-    runTransaction(
-      client.firestore,
-      (transaction) => applySubmission(client, transaction, draft, isSubmissionCurrent),
-      TRANSACTION_OPTIONS,
-    ),
-  ).catch(async (error) => {
-    throw getErrorCode(error) === 'no-access'
-      ? new AppError(await explainDenial(client, draft))
-      : error;
-  });
+  const attemptWrite = (): Promise<boolean> =>
+    withTimeout(
+      runTransaction(
+        client.firestore,
+        (transaction) => applySubmission(client, transaction, draft, isSubmissionCurrent),
+        TRANSACTION_OPTIONS,
+      ),
+    );
+  const isStored = await attemptWrite()
+    // Rules also refuse a write when a delayed earlier attempt lands between its read and commit.
+    .catch(handleDenial(attemptWrite))
+    .catch(
+      handleDenial(async () => {
+        throw new AppError(await explainDenial(client, draft));
+      }),
+    );
   // A transaction bypasses open listeners. This read updates them before the pending card goes.
   if (isStored) await fetchDocument('moments', draft.id, client).catch(() => null);
   return isStored;

@@ -4,7 +4,7 @@ import { fetchDocument } from '@/lib/data/documents';
 import { callOperation } from '@/lib/data/operations';
 import { getErrorCode } from '@/lib/domain/errors';
 import { parseDocuments } from '@/lib/schemas/collections';
-import { DRAFT_COMMANDS } from './draftCommands';
+import { CONTENDED_MOMENT_COUNT, DRAFT_COMMANDS } from './draftCommands';
 import { expectMomentsToMatch } from './invariants';
 
 async function fetchMoments({ client }, fixation) {
@@ -51,7 +51,7 @@ export const COMMANDS = [
   },
   {
     name: 'read as a non-member',
-    weight: 4,
+    weight: 8,
     listSubjects: ({ model, user }) =>
       user.role === null && !user.isOffline
         ? model.listMoments(({ authorId }) => authorId !== user.id)
@@ -68,7 +68,9 @@ export const COMMANDS = [
     weight: 2,
     listSubjects: ({ model, user }) =>
       isOnlineMember(user)
-        ? model.listMoments(({ authorId }) => authorId === user.id || user.role === 'owner')
+        ? model
+            .listMoments(({ authorId }) => authorId === user.id || user.role === 'owner')
+            .slice(-CONTENDED_MOMENT_COUNT)
         : [],
     run: async ({ model, device }, { id }) => {
       model.deleteMoment(id);
@@ -125,7 +127,7 @@ export const COMMANDS = [
   },
   {
     name: 'remove a member',
-    weight: 2,
+    weight: 3,
     listSubjects: listManageableGuests,
     run: async ({ device, fixation }, guest) => {
       guest.role = null;

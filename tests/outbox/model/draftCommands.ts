@@ -6,6 +6,8 @@ import {
 } from '../../lib/outbox/support/drafts';
 import { readData } from '../../support/testData';
 
+/** Edits and deletions go to the latest few moments, so that they collide often. */
+export const CONTENDED_MOMENT_COUNT = 2;
 const NEW_PHOTO_COUNTS = [0, 0, 0, 1, 2];
 const SEND_METHODS = ['reserveMedia', 'upload', 'writeMoment', 'writeMoment'];
 const SEND_FAULTS = [null, null, 'killed', 'connection lost', 'reply lost', 'reply lost'];
@@ -58,7 +60,7 @@ async function saveWithRandomFault(context, target, previousValues = {}) {
 export const DRAFT_COMMANDS = [
   {
     name: 'log a moment',
-    weight: 5,
+    weight: 3,
     listSubjects: ({ fixation }) => [fixation],
     run: (context, fixation) => saveWithRandomFault(context, createTarget(fixation)),
   },
@@ -66,7 +68,9 @@ export const DRAFT_COMMANDS = [
     name: 'edit a cached moment',
     weight: 5,
     listSubjects: ({ user, cache }) =>
-      cache.moments.filter(({ id, authorId }) => authorId === user.id && !user.drafts.has(id)),
+      cache.moments
+        .filter(({ id, authorId }) => authorId === user.id && !user.drafts.has(id))
+        .slice(-CONTENDED_MOMENT_COUNT),
     run: (context, moment) =>
       saveWithRandomFault(context, createTarget(context.fixation, moment), moment.values),
   },
@@ -78,7 +82,7 @@ export const DRAFT_COMMANDS = [
   },
   {
     name: 'discard a draft',
-    weight: 1,
+    weight: 2,
     listSubjects: listDeviceDrafts,
     run: async ({ user, device }, { id }) => {
       user.drafts.delete(id);
@@ -96,7 +100,7 @@ export const DRAFT_COMMANDS = [
   },
   {
     name: 'keep the own version of a conflict',
-    weight: 3,
+    weight: 6,
     listSubjects: (context) =>
       listDraftsBlockedBy(context, 'moment-conflict').filter(({ id }) =>
         context.model.moments.has(id),
@@ -110,7 +114,7 @@ export const DRAFT_COMMANDS = [
   },
   {
     name: 'save as a new moment',
-    weight: 3,
+    weight: 6,
     listSubjects: (context) => listDraftsBlockedBy(context, 'moment-deleted'),
     run: async ({ model, user, device }, draft) => {
       const { note, mediaIds, localMediaIds } = user.drafts.get(draft.id);

@@ -22,6 +22,7 @@ export class TestDevice {
   selectFault = () => null;
   outbox;
   #appProcess;
+  #appExit;
 
   static async open(account) {
     const device = new TestDevice(account, await connectClient(account));
@@ -45,7 +46,7 @@ export class TestDevice {
 
   /** Settles as `task` does, or resolves when the app is killed, after which `task` never settles. */
   async runUntilKilled(task) {
-    if (!this.isKilled) await Promise.race([task, once(this.#appProcess.signal, 'abort')]);
+    await Promise.race([task, this.#appExit]);
   }
 
   flushOutbox() {
@@ -55,6 +56,7 @@ export class TestDevice {
   async restartApp() {
     this.#killApp();
     this.#appProcess = new AbortController();
+    this.#appExit = once(this.#appProcess.signal, 'abort');
     this.outbox = createOutbox({
       userId: this.account.id,
       storage: this.#interceptMethods(this.disk.storage),
