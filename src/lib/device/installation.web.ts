@@ -22,8 +22,15 @@ async function registerWorker(onUpdateReady: () => void): Promise<void> {
   newWorkbox.addEventListener('waiting', onUpdateReady);
   // Another tab has applied the update, and this one still runs the previous release.
   newWorkbox.addEventListener('controlling', ({ isUpdate }) => isUpdate && onUpdateReady());
+  // After an interrupted download an instance reports nothing more, so the next check replaces it.
+  newWorkbox.addEventListener('redundant', () => (workbox = undefined));
   await newWorkbox.register();
   workbox = newWorkbox;
+}
+
+async function downloadRelease(onUpdateReady: () => void): Promise<void> {
+  if (!workbox) await registerWorker(onUpdateReady);
+  await workbox?.update();
 }
 
 export const installation: Installation = {
@@ -32,9 +39,8 @@ export const installation: Installation = {
     if (!('serviceWorker' in navigator)) return;
 
     function checkForRelease(): void {
-      const check = workbox ? workbox.update() : registerWorker(onUpdateReady);
       // This fails offline and where workers are blocked. The app runs on, and checks again later.
-      check.catch(() => undefined);
+      downloadRelease(onUpdateReady).catch(() => undefined);
     }
 
     setTimeout(() => {
