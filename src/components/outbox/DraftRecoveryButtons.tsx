@@ -34,12 +34,13 @@ export function DraftRecoveryButtons({ draft }: { draft: SubmittedDraft }): Reac
       />
     );
   if (!errorCode && !hasFailed) return null;
+  const isPlanError = errorCode !== null && isPlanErrorCode(errorCode);
   return (
     <>
-      {errorCode && isPlanErrorCode(errorCode) && (
+      {isPlanError && (
         <Button label="See plans" onPress={() => router.push(routes.plans(errorCode))} />
       )}
-      <Button variant="secondary" label="Retry" onPress={retry.run} />
+      <Button variant={isPlanError ? 'secondary' : 'primary'} label="Retry" onPress={retry.run} />
     </>
   );
 }

@@ -20,7 +20,7 @@ export function OutboxBanner(): ReactElement | null {
     unsavedCount > 0 && formatCount(unsavedCount, 'unsaved draft'),
   ]
     .filter(Boolean)
-    .join(', ');
+    .join('\n');
   if (message === '') return null;
 
   return (

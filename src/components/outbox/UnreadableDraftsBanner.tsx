@@ -29,7 +29,7 @@ export function UnreadableDraftsBanner(): ReactElement | null {
     <Banner
       icon={CircleAlertIcon}
       color="orange"
-      message={`${countLabel} can't be opened by this version of Heartwood. Nothing was removed, so update the app and look again.`}
+      message={`${countLabel} can't be opened. Updating Heartwood may help.`}
     >
       <Button variant="dangerGhost" label="Discard" onPress={discard.run} />
     </Banner>
