@@ -1,13 +1,8 @@
-import { cpSync, readFileSync, writeFileSync } from 'node:fs';
-import { once } from 'node:events';
-import path from 'node:path';
-import { LOOPBACK_HOST } from '../../../dev/addresses';
-import { createWebServer } from '../../../dev/createWebServer';
-import { generateServiceWorker } from '../../../scripts/generateServiceWorker';
+import { DAY_MS } from '@/lib/domain/days';
 import { createHeicPhoto } from '../../fixtures';
 import { createAccount, createFixation, createMoment, readData } from '../../support/testData';
 import { expectStoredImage, getButton, getField, getText, signIn } from '../support/actions';
-import { expect, test as baseTest } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import {
   expectLocalImage,
   expectNoStoredDrafts,
@@ -21,31 +16,7 @@ import {
   readDatabase,
   waitForServiceWorker,
 } from './offlineActions';
-
-const NEXT_RELEASE_MARKER = 'data-next-release';
-
-const test = baseTest.extend({
-  /** Serves a copy of the build, so that a new release reaches no other test. */
-  host: async ({ browserName }, provide, testInfo) => {
-    const buildDirectory = testInfo.outputPath(`${browserName}-build`);
-    cpSync('dev/dist', buildDirectory, { recursive: true });
-    const server = createWebServer(buildDirectory).listen(0, LOOPBACK_HOST);
-    await once(server, 'listening');
-    await provide({
-      homeUrl: `http://${LOOPBACK_HOST}:${server.address().port}/`,
-      publishRelease: async () => {
-        const indexPath = path.join(buildDirectory, 'index.html');
-        writeFileSync(
-          indexPath,
-          readFileSync(indexPath, 'utf8').replace('<html', `<html ${NEXT_RELEASE_MARKER}`),
-        );
-        await generateServiceWorker(buildDirectory);
-      },
-    });
-    server.close();
-    server.closeAllConnections();
-  },
-});
+import { NEXT_RELEASE_MARKER, startReleaseHost } from './releaseHost';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -66,13 +37,15 @@ test('the app is installable and asks for persistent storage', async ({ page, co
   await expect.poll(() => page.evaluate(() => window.isPersistenceRequested)).toBe(true);
 });
 
-test('a moment saved offline survives a reload and syncs once', async ({ page }) => {
+test('a moment saved offline survives a reload a week later and syncs once', async ({ page }) => {
   const { account, fixation } = await openJournal(page);
   await waitForServiceWorker(page);
   await goOffline(page);
 
   await logMoment(page, 'Ferry at dawn');
   await expect(page.getByRole('article')).toContainText('Waiting to send');
+  // The ID token has expired by then, and cannot be refreshed offline.
+  await page.clock.setSystemTime(Date.now() + 7 * DAY_MS);
   await page.reload();
   await expect(page.getByRole('article')).toContainText(/Waiting to send.*Ferry at dawn/);
   await goOnline(page);
@@ -114,8 +87,9 @@ test('a cold offline start shows a fixation that was never opened, and logs a HE
 test('a new release reaches open tabs and keeps a draft and typed text', async ({
   page,
   context,
-  host,
-}) => {
+}, testInfo) => {
+  const host = await startReleaseHost(testInfo.outputPath('build'));
+  context.on('close', host.stop);
   const { fixation } = await openJournal(page, { homeUrl: host.homeUrl });
   await waitForServiceWorker(page);
   await page.getByRole('tab', { name: 'Chat' }).click();
