@@ -1,4 +1,4 @@
-import { runTransaction, serverTimestamp, type Transaction } from 'firebase/firestore';
+import { serverTimestamp, type Transaction } from 'firebase/firestore';
 import { getMembershipId } from '@/lib/domain/documentIds';
 import type { SubmittedDraft } from '@/lib/domain/drafts';
 import { AppError, getErrorCode, type ErrorCode } from '@/lib/domain/errors';
@@ -8,10 +8,7 @@ import { parseDocument, type CollectionName, type DocumentOf } from '@/lib/schem
 import type { Draft } from '@/lib/schemas/draft';
 import { fetchDocument, getReference } from './documents';
 import type { FirebaseClient } from './firebaseClient';
-import { withTimeout } from './timeouts';
-
-/** The outbox retries with its own backoff, so the SDK's five attempts would only delay that. */
-const TRANSACTION_OPTIONS = { maxAttempts: 2 };
+import { runServerTransaction } from './runServerTransaction';
 
 /** Resolves to false once the user has discarded the submission or saved a newer one. */
 export type IsSubmissionCurrent = () => Promise<boolean>;
@@ -72,34 +69,30 @@ function handleDenial<Result>(onDenial: () => Result): (error: unknown) => Resul
 /** Rules give no reason for a denial, so this checks each of their conditions in turn. */
 function explainDenial(client: FirebaseClient, draft: Draft): Promise<ErrorCode> {
   // A transaction reads from the server even when a listener holds an older copy.
-  const explanation = runTransaction(
-    client.firestore,
-    async (transaction): Promise<ErrorCode> => {
-      const readDocument = async <Name extends CollectionName>(
-        name: Name,
-        id: string,
-      ): Promise<DocumentOf<Name> | null> =>
-        parseDocument(name, await transaction.get(getReference(name, id, client)));
+  const explanation = runServerTransaction(client, async (transaction): Promise<ErrorCode> => {
+    const readDocument = async <Name extends CollectionName>(
+      name: Name,
+      id: string,
+    ): Promise<DocumentOf<Name> | null> =>
+      parseDocument(name, await transaction.get(getReference(name, id, client)));
 
-      const membership = await readDocument(
-        'memberships',
-        getMembershipId(draft.fixationId, draft.userId),
-      );
-      if ((await readDocument('fixations', draft.fixationId))?.archived) return 'archived';
-      if (await readDocument('moments', draft.id)) return 'invalid-input';
-      if (membership?.role === 'viewer') return 'viewer-cannot-log';
-      if ((await readDocument('users', draft.userId))?.exceededLimits.length) return 'over-limit';
-      // Rules deny reading a record until the deletion's trigger has emptied it.
-      const hasRecord = await readDocument('momentRecords', draft.id).then(
-        Boolean,
-        handleDenial(() => true),
-      );
-      return hasRecord ? 'moment-deleted' : 'invalid-input';
-    },
-    TRANSACTION_OPTIONS,
-  );
+    const membership = await readDocument(
+      'memberships',
+      getMembershipId(draft.fixationId, draft.userId),
+    );
+    if ((await readDocument('fixations', draft.fixationId))?.archived) return 'archived';
+    if (await readDocument('moments', draft.id)) return 'invalid-input';
+    if (membership?.role === 'viewer') return 'viewer-cannot-log';
+    if ((await readDocument('users', draft.userId))?.exceededLimits.length) return 'over-limit';
+    // Rules deny reading a record until the deletion's trigger has emptied it.
+    const hasRecord = await readDocument('momentRecords', draft.id).then(
+      Boolean,
+      handleDenial(() => true),
+    );
+    return hasRecord ? 'moment-deleted' : 'invalid-input';
+  });
 
-  return withTimeout(explanation).catch(handleDenial((): ErrorCode => 'removed-from-fixation'));
+  return explanation.catch(handleDenial((): ErrorCode => 'removed-from-fixation'));
 }
 
 /** Resolves to whether the stored moment has the submission's revision. Safe to repeat. */
@@ -109,12 +102,8 @@ export async function writeMoment(
   isSubmissionCurrent: IsSubmissionCurrent,
 ): Promise<boolean> {
   const attemptWrite = (): Promise<boolean> =>
-    withTimeout(
-      runTransaction(
-        client.firestore,
-        (transaction) => applySubmission(client, transaction, draft, isSubmissionCurrent),
-        TRANSACTION_OPTIONS,
-      ),
+    runServerTransaction(client, (transaction) =>
+      applySubmission(client, transaction, draft, isSubmissionCurrent),
     );
   const isStored = await attemptWrite()
     // Rules also refuse a write when a delayed earlier attempt lands between its read and commit.

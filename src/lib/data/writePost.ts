@@ -1,15 +1,9 @@
-import {
-  deleteDoc,
-  runTransaction,
-  serverTimestamp,
-  setDoc,
-  type DocumentReference,
-} from 'firebase/firestore';
+import { deleteDoc, serverTimestamp, setDoc, type DocumentReference } from 'firebase/firestore';
 import { getErrorCode } from '@/lib/domain/errors';
 import type { PendingPost } from '@/lib/schemas/pendingPost';
 import { getReference } from './documents';
 import type { FirebaseClient } from './firebaseClient';
-import { withTimeout } from './timeouts';
+import { runServerTransaction } from './runServerTransaction';
 
 function getPostReference(client: FirebaseClient, post: PendingPost): DocumentReference {
   return getReference(post.momentId === null ? 'messages' : 'comments', post.id, client);
@@ -17,10 +11,8 @@ function getPostReference(client: FirebaseClient, post: PendingPost): DocumentRe
 
 export function isPostStored(client: FirebaseClient, post: PendingPost): Promise<boolean> {
   // Unlike `getDocFromServer`, a transaction ignores this device's unacknowledged writes.
-  return withTimeout(
-    runTransaction(client.firestore, async (transaction) =>
-      (await transaction.get(getPostReference(client, post))).exists(),
-    ),
+  return runServerTransaction(client, async (transaction) =>
+    (await transaction.get(getPostReference(client, post))).exists(),
   );
 }
 

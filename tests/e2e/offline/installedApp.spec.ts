@@ -1,7 +1,14 @@
 import { DAY_MS } from '@/lib/domain/days';
 import { createHeicPhoto } from '../../fixtures';
 import { createAccount, createFixation, createMoment, readData } from '../../support/testData';
-import { expectStoredImage, getButton, getField, getText, signIn } from '../support/actions';
+import {
+  expectStoredImage,
+  getButton,
+  getField,
+  getText,
+  signIn,
+  submitSignIn,
+} from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import {
   expectLocalImage,
@@ -119,4 +126,21 @@ test('a new release reaches open tabs and keeps a draft and typed text', async (
   await openFixation(editorTab, fixation);
   await getButton(editorTab, '+ Log').click();
   await expect(getField(editorTab, 'Note')).toHaveValue('Half a thought');
+});
+
+test('on a server without a service worker, the app registers nothing and logs no error', async ({
+  page,
+  context,
+}, testInfo) => {
+  const host = await startReleaseHost(testInfo.outputPath('build'));
+  context.on('close', host.stop);
+  host.removeServiceWorker();
+  const probeResponse = page.waitForResponse(/service-worker\.js$/);
+
+  await page.goto(host.homeUrl);
+  await probeResponse;
+  await submitSignIn(page, await createAccount());
+
+  await expect(getText(page, 'Start your first fixation')).toBeVisible();
+  expect(context.serviceWorkers()).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { LOOPBACK_HOST } from '../../../dev/addresses';
 import { createWebServer } from '../../../dev/createWebServer';
@@ -21,6 +21,8 @@ export async function startReleaseHost(buildDirectory) {
       writeFileSync(indexPath, html.replace('<html', `<html ${NEXT_RELEASE_MARKER}`));
       await generateServiceWorker(buildDirectory);
     },
+    /** The worker's URL then returns `index.html`, as it does on Metro's server. */
+    removeServiceWorker: () => rmSync(path.join(buildDirectory, 'service-worker.js')),
     stop: () => server.close(),
   };
 }
