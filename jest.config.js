@@ -1,4 +1,5 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+const PHONE_SUPPORT_DIRECTORY = '<rootDir>/tests/phones/support';
 
 /** Packages that ship only ES modules or untranspiled source. */
 const ES_MODULE_PACKAGES = ['p-limit', 'p-timeout', 'yocto-queue', 'nanoid', 'thumbhash', 'jose'];
@@ -37,13 +38,28 @@ function createNodeProject(displayName, directory) {
 }
 
 function createPhoneProject(platform) {
+  const babelTransform = [
+    'babel-jest',
+    {
+      caller: { name: 'metro', bundler: 'jest', platform },
+      // Metro implements `import()` itself, so the Expo preset leaves it untransformed.
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
+  ];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
     testMatch: ['<rootDir>/tests/**/*.test.tsx'],
-    moduleNameMapper,
-    transform: { '\\.mjs$': 'babel-jest' },
+    globalSetup: `${PHONE_SUPPORT_DIRECTORY}/compileStyles.js`,
+    moduleNameMapper: {
+      'global\\.css$': `${PHONE_SUPPORT_DIRECTORY}/registerStyles.ts`,
+      // As Metro resolves it. The worklets of its CommonJS build capture whole modules.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      ...moduleNameMapper,
+    },
+    // The first key replaces the preset's own.
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [
       `node_modules/(?!${[...ES_MODULE_PACKAGES, ...NATIVE_PACKAGES].join('|')})`,
     ],
