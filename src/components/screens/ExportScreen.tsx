@@ -53,7 +53,7 @@ function ExportFlow({ scope, parentPath, children }: ExportFlowProps): ReactElem
     >
       <RowGroup>{children}</RowGroup>
       {state.status === 'idle' && state.partNumber > 1 && (
-        <Banner color="orange" message={`This export is paused before part ${state.partNumber}.`} />
+        <Banner color="orange" message={`Paused before part ${state.partNumber}`} />
       )}
       {state.status === 'building' && (
         <ExportProgressCard partNumber={state.partNumber} progress={state.progress} />
