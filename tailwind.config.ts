@@ -1,7 +1,15 @@
 import nativewindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import { PRESSED_SCALE } from './src/theme/motion';
-import { colors, fontFamilies, fontSizes, GRID_POINTS, layout, radii } from './src/theme/tokens';
+import {
+  colors,
+  fontFamilies,
+  fontSizes,
+  GRID_POINTS,
+  layout,
+  radii,
+  ROOT_FONT_SIZE,
+} from './src/theme/tokens';
 
 function mapValues<Input, Output>(
   record: Record<string, Input>,
@@ -12,7 +20,11 @@ function mapValues<Input, Output>(
   );
 }
 
-// Sizes are in px because NativeWind resolves 1rem to 14 on phones and 16 on the web.
+/** Text is sized in rem, so that it follows the browser's text size setting. */
+function convertToRem(points: number): string {
+  return `${points / ROOT_FONT_SIZE}rem`;
+}
+
 const spacingSteps = [0.5, 1.5, 2.5, ...Array.from({ length: 97 }, (_, step) => step)];
 
 export default {
@@ -27,13 +39,14 @@ export default {
     spacing: Object.fromEntries(spacingSteps.map((step) => [step, `${step * GRID_POINTS}px`])),
     fontFamily: mapValues(fontFamilies, (family) => [family, 'monospace']),
     fontSize: mapValues(fontSizes, ([size, lineHeight]): [string, string] => [
-      `${size}px`,
-      `${lineHeight}px`,
+      convertToRem(size),
+      convertToRem(lineHeight),
     ]),
     borderRadius: { ...mapValues(radii, (radius) => `${radius}px`), sm: '4px', full: '9999px' },
     extend: {
       // iOS misaligns the text of an input that has a line height.
-      fontSize: { input: `${fontSizes.reading[0]}px` },
+      fontSize: { input: convertToRem(fontSizes.reading[0]) },
+      lineHeight: { reading: convertToRem(fontSizes.reading[1]) },
       scale: { pressed: String(PRESSED_SCALE) },
       maxWidth: {
         form: `${layout.formWidth}px`,

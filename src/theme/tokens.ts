@@ -51,6 +51,9 @@ export const fontSizes = {
   title: [24, 36],
 } as const;
 
+/** One rem at the default text size. The Metro configs pass the same value as `inlineRem`. */
+export const ROOT_FONT_SIZE = 16;
+
 export const radii = { input: 10, card: 12, chip: 20, sheet: 20 } as const;
 
 export const GRID_POINTS = 4;

@@ -42,14 +42,12 @@ async function createFilledFixation(owner) {
   const post = { fixationId: fixation.id, authorId, text: 'Hello' };
   await server.firestore.collection('comments').add({ ...post, momentId, createdAt: new Date() });
   await server.firestore.collection('messages').add({ ...post, imageId: null, sentAt: new Date() });
-  await server.firestore
-    .doc(`highlights/${owner.id}_2026-01`)
-    .set({
-      userId: owner.id,
-      month: '2026-01',
-      photoIds: [photos[0].id],
-      stats: { logs: 1, fixations: 1, streak: 1, topTag: null },
-    });
+  await server.firestore.doc(`highlights/${owner.id}_2026-01`).set({
+    userId: owner.id,
+    month: '2026-01',
+    photoIds: [photos[0].id],
+    stats: { logs: 1, fixations: 1, streak: 1, topTag: null },
+  });
   return { fixationPath: `/fixations/${fixation.id}`, momentId };
 }
 

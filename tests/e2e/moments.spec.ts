@@ -19,16 +19,26 @@ test("another member's moment appears at the top of an open list", async ({
   await expect(page.getByRole('article')).toHaveText([/Ben.*Later/, /Ada.*Earlier/]);
 });
 
-test('scrolling loads older moments', async ({ page, owner, fixation }) => {
+/** Fills the fixation with more than a page of moments, and scrolls until the oldest is rendered. */
+async function scrollToOldestMoment(page, owner, fixation) {
   const now = Date.now();
-  for (let index = 0; index < 20; index += 1)
-    await createMoment(fixation, { values: { note: `Moment ${index}` }, occurredAt: now - index });
+  for (let age = 0; age < 20; age += 1) {
+    await createMoment(fixation, { values: { note: `Moment ${age}` }, occurredAt: now - age });
+  }
   await signIn(page, owner, `/fixations/${fixation.id}`);
   await getText(page, 'Moment 0').hover();
+  const oldestMoment = getText(page.getByRole('article'), 'Moment 19');
   await expect(async () => {
     await page.mouse.wheel(0, 800);
-    await expect(getText(page, 'Moment 19')).toBeInViewport({ timeout: 300 });
+    await expect(oldestMoment).toBeInViewport({ timeout: 300 });
   }).toPass();
+  return oldestMoment;
+}
+
+test('scrolling loads older moments, in order', async ({ page, owner, fixation }) => {
+  await scrollToOldestMoment(page, owner, fixation);
+  const notes = await getText(page, /^Moment \d+$/).allInnerTexts();
+  expect(notes.slice(-7)).toEqual([13, 14, 15, 16, 17, 18, 19].map((age) => `Moment ${age}`));
 });
 
 test('a list fetches thumbnails only', async ({ page, owner, fixation }) => {
@@ -93,4 +103,12 @@ test('a malformed moment does not break the list', async ({ page, owner, fixatio
   });
   await signIn(page, owner, `/fixations/${fixation.id}`);
   await expect(page.getByRole('article')).toHaveText([/Readable/]);
+});
+
+test('going back returns to the same position in the list', async ({ page, owner, fixation }) => {
+  const oldestMoment = await scrollToOldestMoment(page, owner, fixation);
+  await oldestMoment.click();
+  await expect(getButton(page, 'Edit')).toBeVisible();
+  await page.goBack();
+  await expect(oldestMoment).toBeInViewport();
 });

@@ -74,15 +74,13 @@ test.describe('account deletion', () => {
       values: { note: 'By March' },
     });
     for (const { id, displayName } of [owner, viewer, heir, editor]) {
-      await server.firestore
-        .collection('comments')
-        .add({
-          fixationId: fixation.id,
-          momentId,
-          authorId: id,
-          text: `From ${displayName}`,
-          createdAt: new Date(),
-        });
+      await server.firestore.collection('comments').add({
+        fixationId: fixation.id,
+        momentId,
+        authorId: id,
+        text: `From ${displayName}`,
+        createdAt: new Date(),
+      });
     }
 
     await signIn(page, owner, '/delete-account');

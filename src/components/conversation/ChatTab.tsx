@@ -1,9 +1,7 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState, PendingState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import { VirtualList } from '@/components/ui/VirtualList';
 import { createMessagesSource } from '@/lib/data/conversations';
 import { getDeviceDay } from '@/lib/domain/days';
 import { formatRelativeDay } from '@/lib/domain/formatting';
@@ -14,14 +12,8 @@ import { usePagedList } from '@/lib/hooks/usePagedList';
 import { useReadMarker } from '@/lib/hooks/useReadMarker';
 import { useThread, type ThreadPost } from '@/lib/hooks/useThread';
 import { MessageCircleIcon } from '@/theme/icons';
+import { ChatList } from './ChatList';
 import { MessageBubble } from './MessageBubble';
-
-/** Opens at the newest message, follows new ones from there, and holds still as older ones load. */
-const SCROLL_ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  animateAutoScrollToBottom: false,
-};
 
 export function ChatTab(access: FixationAccess): ReactElement {
   const { fixation, membership } = access;
@@ -34,12 +26,6 @@ export function ChatTab(access: FixationAccess): ReactElement {
     'chatReadAt',
     messages.items && hasUnreadMessages(access) ? fixation.lastMessageAt : null,
   );
-
-  const listRef = useRef<FlashListRef<ThreadPost>>(null);
-  const lastUnsentId = posts.at(-1)?.pendingPost?.id;
-  useEffect(() => {
-    if (lastUnsentId) listRef.current?.scrollToEnd({ animated: false });
-  }, [lastUnsentId]);
 
   if (posts.length === 0) {
     return messages.items ? (
@@ -79,13 +65,11 @@ export function ChatTab(access: FixationAccess): ReactElement {
   // depend on the message before it, and changing them later would shift the list.
   const hiddenCount = messages.hasMore ? 1 : 0;
   return (
-    <VirtualList
-      ref={listRef}
+    <ChatList
+      sentItemId={posts.at(-1)?.pendingPost?.id}
       data={posts.slice(hiddenCount)}
       renderRow={(post, index) => renderPost(post, index + hiddenCount)}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onStartReached={messages.loadMore}
-      onStartReachedThreshold={0.2}
+      onLoadMore={messages.loadMore}
       onVisibleItemChange={messages.setVisibleItem}
       ListFooterComponent={<View className="h-2" />}
     />

@@ -75,7 +75,7 @@ function NoteInput({ label, input: text, onChange }: InputProps<string>): ReactE
           label={label}
           multiline
           placeholder="What do you want to remember?"
-          className="max-h-96 min-h-32 leading-[26px]"
+          className="max-h-96 min-h-32 leading-reading"
           value={text}
           selection={forcedSelection}
           onChangeText={(newText) => {

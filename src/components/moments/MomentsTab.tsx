@@ -16,9 +16,6 @@ import { CloudOffIcon, LayersIcon } from '@/theme/icons';
 import { getTemplateStyle } from '@/theme/templateStyles';
 import { MomentCard } from './MomentCard';
 
-/** The list is newest first, so a new moment must appear at the top instead of above the view. */
-const SCROLL_ANCHORING = { disabled: true };
-
 export function MomentsTab(access: FixationAccess): ReactElement {
   const { fixation, membership } = access;
   const moments = useMoments(fixation);
@@ -45,9 +42,7 @@ export function MomentsTab(access: FixationAccess): ReactElement {
   return (
     <VirtualList
       data={moments.items}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onEndReached={moments.loadMore}
-      onEndReachedThreshold={1}
+      onLoadMore={moments.loadMore}
       onVisibleItemChange={moments.setVisibleItem}
       renderRow={(moment) => (
         <View className="pb-3">

@@ -40,7 +40,6 @@ export function SearchResults({
   return (
     <VirtualList
       data={scan.items ?? []}
-      keyboardDismissMode="on-drag"
       renderRow={(moment) => (
         <View className="pb-3">
           <MomentCard moment={moment} showsFixationName />

@@ -1,5 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useFontScale } from '@/lib/device/fontScale';
 
 interface GridProps {
   /** The number of columns at normal text size. Larger text gets fewer. */
@@ -8,7 +9,7 @@ interface GridProps {
 }
 
 export function Grid({ columnCount, children }: GridProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const scaledColumnCount = Math.max(1, Math.round(columnCount / Math.max(fontScale, 1)));
   return (
     <View className="-m-1.5 flex-row flex-wrap">

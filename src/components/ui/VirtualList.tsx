@@ -1,28 +1,16 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
-import { Column } from './Column';
+import { FlashList } from '@shopify/flash-list';
+import { useListProps } from './useListProps';
+import type { VirtualListComponent } from './VirtualList.types';
 
-interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
-  renderRow(item: Item, index: number): ReactElement;
-  onVisibleItemChange?(itemId: string): void;
-  ref?: Ref<FlashListRef<Item>>;
-}
+/** Lists are newest first, so a new item must appear at the top instead of above the view. */
+const SCROLL_ANCHORING = { disabled: true };
 
-/** A recycling list that scrolls across the full width and keeps its rows in the column. */
-export function VirtualList<Item extends { id: string }>({
-  renderRow,
-  onVisibleItemChange,
-  ...props
-}: VirtualListProps<Item>): ReactElement {
-  return (
-    <FlashList
-      keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
-      renderItem={({ item, index }) => <Column>{renderRow(item, index)}</Column>}
-      onViewableItemsChanged={({ viewableItems: [first] }) =>
-        first?.item && onVisibleItemChange?.(first.item.id)
-      }
-      {...props}
-    />
-  );
-}
+export const VirtualList: VirtualListComponent = (props) => (
+  <FlashList
+    {...useListProps(props)}
+    keyboardDismissMode="on-drag"
+    maintainVisibleContentPosition={SCROLL_ANCHORING}
+    onEndReached={props.onLoadMore}
+    onEndReachedThreshold={1}
+  />
+);
