@@ -1,7 +1,7 @@
 import { createContext, useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
-import { Text } from '@/components/ui/Text';
+import { CappedText } from '@/components/ui/CappedText';
 import { Touchable } from '@/components/ui/Touchable';
 import { getFirstWeekday } from '@/lib/device/locale';
 import { formatCount, formatDay, formatWeekday } from '@/lib/domain/formatting';
@@ -42,13 +42,13 @@ function DayCell({ date }: { date?: DateData }): ReactElement | null {
       <View
         className={`min-h-12 items-center justify-center rounded-input border ${day === grid.today ? 'border-purple' : 'border-transparent'} ${isSelected ? 'bg-purple' : unselectedClass}`}
       >
-        <Text
+        <CappedText
           isMedium={count > 0}
           tone={isSelected ? 'page' : unselectedTone}
-          maxFontSizeMultiplier={MAX_DAY_SCALE}
+          maxScale={MAX_DAY_SCALE}
         >
           {date.day}
-        </Text>
+        </CappedText>
         <View className="h-1.5 flex-row gap-0.5">
           {Array.from({ length: Math.min(count, MAX_DOT_COUNT) }, (_, index) => (
             <View
@@ -66,15 +66,15 @@ function WeekdayHeader(): ReactElement {
   return (
     <View aria-hidden className="flex-row pb-1">
       {Array.from({ length: 7 }, (_, index) => (
-        <Text
+        <CappedText
           key={index}
           size="caption"
           tone="secondary"
-          maxFontSizeMultiplier={MAX_DAY_SCALE}
+          maxScale={MAX_DAY_SCALE}
           className="flex-1 text-center"
         >
           {formatWeekday(getFirstWeekday() + index, 'shortWeekday')}
-        </Text>
+        </CappedText>
       ))}
     </View>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { CappedText } from '@/components/ui/CappedText';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import {
@@ -58,8 +59,8 @@ export function ReactionBar({
               onPress={() => react.run(isOwn ? null : emoji)}
               className={`min-h-11 min-w-11 grow basis-0 flex-row items-center justify-center gap-1 rounded-chip border tablet:max-w-20 ${isOwn ? 'border-purple bg-purple/20' : 'border-card bg-card'}`}
             >
-              <Text size="heading">{emoji}</Text>
-              {count > 0 && <Text size="caption">{count}</Text>}
+              <CappedText size="heading">{emoji}</CappedText>
+              {count > 0 && <CappedText size="caption">{count}</CappedText>}
             </Touchable>
           );
         })}

@@ -101,7 +101,7 @@ export function HighlightCard({
         </View>
         <View className="flex-1 items-end">
           {listFacts(stats).map((fact) => (
-            <Text key={fact} tone="warm" className="max-w-full text-right" {...getTextProps(14)}>
+            <Text key={fact} tone="warm" className="text-right" {...getTextProps(14)}>
               {fact}
             </Text>
           ))}

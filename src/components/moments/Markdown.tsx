@@ -3,6 +3,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Text as InlineText, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { parseMarkdown, type MarkdownNode } from '@/lib/domain/markdown';
+import { isRightToLeft } from '@/lib/domain/text';
 
 /** The typeface has no bold weight, so colour carries most of the emphasis. */
 const INLINE_CLASSES: Record<string, string> = {
@@ -31,30 +32,36 @@ function renderInline(node: MarkdownNode, index: number): ReactNode {
   );
 }
 
-function renderBlock(node: MarkdownNode, index: number): ReactElement {
+/** `rowClass` puts bullets and quote bars on the side that the note's script starts from. */
+function renderBlocks(nodes: MarkdownNode[], rowClass: string): ReactElement[] {
+  return nodes.map((node, index) => <Block key={index} node={node} rowClass={rowClass} />);
+}
+
+function Block({ node, rowClass }: { node: MarkdownNode; rowClass: string }): ReactElement {
   if (node.tag === 'p') {
     return (
-      <Text key={index} size="reading" selectable>
+      <Text size="reading" selectable>
         {node.children.map(renderInline)}
       </Text>
     );
   }
   if (node.tag === 'blockquote') {
     return (
-      <View key={index} className="gap-2 border-l-2 border-decoration pl-4">
-        {node.children.map(renderBlock)}
+      <View className={`gap-4 ${rowClass}`}>
+        <View className="w-0.5 bg-decoration" />
+        <View className="flex-1 gap-2">{renderBlocks(node.children, rowClass)}</View>
       </View>
     );
   }
   const firstNumber = Number(node.attributes.start ?? 1);
   return (
-    <View key={index} role="list">
-      {node.children.map((item, itemIndex) => (
-        <View key={itemIndex} role="listitem" className="flex-row gap-2">
+    <View role="list">
+      {node.children.map((item, index) => (
+        <View key={index} role="listitem" className={`gap-2 ${rowClass}`}>
           <Text size="reading" tone="purple">
-            {node.tag === 'ol' ? `${firstNumber + itemIndex}.` : '•'}
+            {node.tag === 'ol' ? `${firstNumber + index}.` : '•'}
           </Text>
-          <View className="flex-1">{item.children.map(renderBlock)}</View>
+          <View className="flex-1">{renderBlocks(item.children, rowClass)}</View>
         </View>
       ))}
     </View>
@@ -63,5 +70,6 @@ function renderBlock(node: MarkdownNode, index: number): ReactElement {
 
 export function Markdown({ source }: { source: string }): ReactElement {
   const blocks = useMemo(() => parseMarkdown(source), [source]);
-  return <View className="gap-3">{blocks.map(renderBlock)}</View>;
+  const rowClass = isRightToLeft(source) ? 'flex-row-reverse' : 'flex-row';
+  return <View className="gap-3">{renderBlocks(blocks, rowClass)}</View>;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MediaImage } from '@/components/media/MediaImage';
-import { Text } from '@/components/ui/Text';
+import { CappedText } from '@/components/ui/CappedText';
 import type { Person } from '@/lib/data/members';
 import { getThumbnailId } from '@/lib/domain/documentIds';
 import { hashText } from '@/lib/domain/text';
@@ -33,9 +33,9 @@ export function Avatar({
       className={`items-center justify-center overflow-hidden rounded-full ${boxClass}`}
       style={{ backgroundColor: colors[getMemberAccent(person.userId)] }}
     >
-      <Text isMedium size={textSize} tone="page" allowFontScaling={false}>
+      <CappedText isMedium size={textSize} tone="page" maxScale={1}>
         {initial.toUpperCase()}
-      </Text>
+      </CappedText>
       {person.avatarId !== null && (
         <MediaImage fileId={getThumbnailId(person.avatarId)} hasFallback />
       )}

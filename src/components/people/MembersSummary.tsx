@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/ui/Text';
+import { CappedText } from '@/components/ui/CappedText';
 import { TouchableLink } from '@/components/ui/TouchableLink';
 import { formatCount } from '@/lib/domain/formatting';
 import { routes } from '@/lib/domain/routes';
@@ -22,9 +22,9 @@ export function MembersSummary({ fixation }: { fixation: Fixation }): ReactEleme
           <Avatar person={member} />
         </View>
       ))}
-      <Text tone="secondary" className={members.length > 0 ? 'ml-4' : ''}>
+      <CappedText maxScale={1.1} tone="secondary" className={members.length > 0 ? 'ml-4' : ''}>
         {formatCount(fixation.memberIds.length, 'member')}
-      </Text>
+      </CappedText>
     </TouchableLink>
   );
 }

@@ -31,10 +31,10 @@ export function IdentityCard(): ReactElement {
       <View className="flex-row items-center gap-4">
         <Avatar person={{ userId, displayName, avatarId }} size="large" />
         <View className="flex-1 items-start">
-          <Text isMedium size="heading" className="max-w-full">
+          <Text isMedium size="heading">
             {displayName}
           </Text>
-          <Text size="caption" tone="secondary" className="max-w-full">
+          <Text size="caption" tone="secondary">
             {email}
           </Text>
         </View>

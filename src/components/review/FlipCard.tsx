@@ -33,12 +33,12 @@ export function FlipCard({
           isMedium={!isFlipped}
           size={isFlipped ? 'reading' : 'title'}
           tone={isFlipped ? 'secondary' : 'primary'}
-          className="max-w-full text-center"
+          className="text-center"
         >
           {card.front}
         </Text>
         {isFlipped && (
-          <Text isMedium size="title" tone="cyan" className="max-w-full text-center">
+          <Text isMedium size="title" tone="cyan" className="text-center">
             {card.back}
           </Text>
         )}

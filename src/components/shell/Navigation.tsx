@@ -2,9 +2,9 @@ import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CappedText } from '@/components/ui/CappedText';
 import { Icon } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
-import { Text } from '@/components/ui/Text';
 import { TouchableLink } from '@/components/ui/TouchableLink';
 import { useLayout } from '@/lib/hooks/useLayout';
 import { CalendarIcon, HouseIcon, SparklesIcon, UserIcon } from '@/theme/icons';
@@ -43,14 +43,14 @@ function DestinationLinks({
         className={`items-center rounded-card ${itemClass} ${isCurrent ? 'tablet:bg-row' : ''}`}
       >
         <Icon icon={icon} color={tone} size={22} />
-        <Text
+        <CappedText
           size={isInline ? 'body' : 'caption'}
           tone={tone}
           isMedium={isCurrent}
-          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          maxScale={MAX_LABEL_SCALE}
         >
           {label}
-        </Text>
+        </CappedText>
       </TouchableLink>
     );
   });
@@ -81,9 +81,9 @@ export function SideRail(): ReactElement {
       <View className="h-20 flex-row items-center justify-center gap-3 desktop:justify-start desktop:px-2">
         <Logo size={36} />
         {isDesktop && (
-          <Text isMedium size="heading" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+          <CappedText isMedium size="heading" maxScale={MAX_LABEL_SCALE}>
             Heartwood
-          </Text>
+          </CappedText>
         )}
       </View>
       <DestinationLinks

@@ -24,11 +24,9 @@ function RowLabel({
     <>
       {icon && <Icon icon={icon} color={isDestructive ? 'red' : 'secondary'} />}
       <View className="flex-1 items-start">
-        <Text tone={isDestructive ? 'red' : 'primary'} className="max-w-full">
-          {label}
-        </Text>
+        <Text tone={isDestructive ? 'red' : 'primary'}>{label}</Text>
         {description !== undefined && (
-          <Text size="caption" tone="secondary" className="max-w-full">
+          <Text size="caption" tone="secondary">
             {description}
           </Text>
         )}

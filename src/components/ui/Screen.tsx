@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { navigateBack } from '@/lib/device/navigation';
 import { useConnectionStore } from '@/lib/stores/connectionStore';
 import { ArrowLeftIcon, CloudOffIcon } from '@/theme/icons';
+import { CappedText } from './CappedText';
 import { Column, type ColumnWidth } from './Column';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -68,9 +69,14 @@ export function Screen({
           />
         )}
         <View className="flex-1 items-start">
-          <Text headingLevel={1} size={isTab ? 'title' : 'heading'} tone="orange" numberOfLines={2}>
+          <CappedText
+            headingLevel={1}
+            size={isTab ? 'title' : 'heading'}
+            tone="orange"
+            numberOfLines={2}
+          >
             {title}
-          </Text>
+          </CappedText>
         </View>
         <View className="-mr-2 flex-row items-center">{actions}</View>
       </Column>

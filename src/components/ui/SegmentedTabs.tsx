@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from './Text';
+import { CappedText } from './CappedText';
 import { Touchable } from './Touchable';
 
 interface SegmentedTabsProps<Key> {
@@ -25,9 +25,12 @@ export function SegmentedTabs<Key extends string>({
           onPress={() => onSelect(key)}
           className={`min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-card px-2 ${key === selectedKey ? 'bg-row' : ''}`}
         >
-          <Text isMedium={key === selectedKey} tone={key === selectedKey ? 'purple' : 'secondary'}>
+          <CappedText
+            isMedium={key === selectedKey}
+            tone={key === selectedKey ? 'purple' : 'secondary'}
+          >
             {label}
-          </Text>
+          </CappedText>
           {isUnread && <View className="h-2 w-2 rounded-full bg-pink" />}
         </Touchable>
       ))}

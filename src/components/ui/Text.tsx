@@ -24,7 +24,7 @@ const TONE_CLASSES = {
 };
 export type Tone = keyof typeof TONE_CLASSES;
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   size?: keyof typeof SIZE_CLASSES;
   tone?: Tone;
   isMedium?: boolean;
@@ -45,7 +45,7 @@ export function Text({
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...props}
-      className={`${fontClass} ${SIZE_CLASSES[size]} ${TONE_CLASSES[tone]} ${className}`}
+      className={`min-w-0 max-w-full ${fontClass} ${SIZE_CLASSES[size]} ${TONE_CLASSES[tone]} ${className}`}
     />
   );
 }

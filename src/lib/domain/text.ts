@@ -32,3 +32,8 @@ export function hashText(text: string): number {
   }
   return hash >>> 0;
 }
+
+/** Whether the first letter of `text` is in a right-to-left script, such as Hebrew or Arabic. */
+export function isRightToLeft(text: string): boolean {
+  return /^[^A-Za-z\u00c0-\u058f\u0900-\u1fff\u3040-\ud7ff]*[\u0590-\u08ff]/.test(text);
+}
