@@ -124,3 +124,19 @@ test('typing the name deletes the fixation and returns its bytes', async ({
   await expect(getText(page, 'Start your first fixation')).toBeVisible();
   await expect.poll(() => readData(`users/${owner.id}`)).toMatchObject({ storageUsedBytes: 0 });
 });
+
+test('a retry after a lost reply makes one fixation with the latest name', async ({
+  page,
+  owner,
+}) => {
+  await signIn(page, owner, '/fixations/new?template=trips');
+  await page.route(/\/api$/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await getButton(page, 'Create fixation').click();
+  await expect(page.getByRole('alert')).toContainText("can't be reached");
+
+  await getField(page, 'Name').fill('Road trips');
+  await expect(getText(page, 'No connection')).toBeHidden();
+  await getButton(page, 'Create fixation').click();
+  await expect(getText(page, 'No moments yet')).toBeVisible();
+  expect(await queryData('fixations', 'ownerId', owner.id)).toMatchObject([{ name: 'Road trips' }]);
+});

@@ -112,3 +112,9 @@ test('going back returns to the same position in the list', async ({ page, owner
   await page.goBack();
   await expect(oldestMoment).toBeInViewport();
 });
+
+test('a malformed moment id shows No access', async ({ page, owner }) => {
+  await signIn(page, owner);
+  await page.goto('/moments/a%2Fb');
+  await expect(getText(page, 'No access')).toBeVisible();
+});

@@ -78,3 +78,8 @@ test('results disappear when the user leaves their fixation', async ({ page, fix
   await leaveFixation(server, createCaller(member.id), { fixationId: fixation.id });
   await expect(getText(page, 'Nothing matches')).toBeVisible();
 });
+
+test('a repeated parameter in the URL is read as its first value', async ({ page, owner }) => {
+  await signIn(page, owner, '/search?text=first&text=second');
+  await expect(page.getByRole('searchbox')).toHaveValue('first');
+});

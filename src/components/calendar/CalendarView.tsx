@@ -7,12 +7,16 @@ import { PendingState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { advanceScan, createDayScan } from '@/lib/data/momentScans';
 import { createYearSummariesSource } from '@/lib/data/summaries';
+import { deduplicateById } from '@/lib/domain/arrays';
 import { sumCounts } from '@/lib/domain/counts';
 import { getMonth, getYear } from '@/lib/domain/days';
+import { isQueued, previewMoment } from '@/lib/domain/drafts';
 import { formatDay } from '@/lib/domain/formatting';
 import { useLiveValue } from '@/lib/hooks/useLiveValue';
 import { useMomentScan } from '@/lib/hooks/useMomentScan';
 import { useToday } from '@/lib/hooks/useNow';
+import { useDrafts } from '@/lib/hooks/useOutbox';
+import type { Moment } from '@/lib/schemas/moment';
 import type { FixationSummary } from '@/lib/schemas/summary';
 import { MonthGrid } from './MonthGrid';
 import { MonthPicker } from './MonthPicker';
@@ -22,10 +26,17 @@ const DAY_PAGE_SIZE = 10;
 interface DayMomentsProps {
   day: string;
   summaries: FixationSummary[];
+  /** New moments that are still in the outbox. */
+  unsentMoments: Moment[];
   showsFixationNames: boolean;
 }
 
-function DayMoments({ day, summaries, showsFixationNames }: DayMomentsProps): ReactElement {
+function DayMoments({
+  day,
+  summaries,
+  unsentMoments,
+  showsFixationNames,
+}: DayMomentsProps): ReactElement {
   const activeSummaries = summaries.filter(({ dayCounts }) => dayCounts[day]);
   const fixationIds = activeSummaries.map(({ fixationId }) => fixationId);
   // The live counts are part of the key, so the list reloads when a moment is added or deleted.
@@ -33,10 +44,11 @@ function DayMoments({ day, summaries, showsFixationNames }: DayMomentsProps): Re
     [day, fixationIds, activeSummaries.map(({ dayCounts }) => dayCounts[day])],
     (position) => advanceScan(position ?? createDayScan(fixationIds, [day]), DAY_PAGE_SIZE),
   );
+  const moments = deduplicateById([...unsentMoments, ...(scan.items ?? [])]);
   return (
     <Section title={formatDay(day, 'dayWithWeekday')}>
-      {scan.items?.length === 0 && <Text tone="secondary">No moments on this day.</Text>}
-      {scan.items?.map((moment) => (
+      {scan.items && moments.length === 0 && <Text tone="secondary">No moments on this day.</Text>}
+      {moments.map((moment) => (
         <MomentCard key={moment.id} moment={moment} showsFixationName={showsFixationNames} />
       ))}
       <ScanFooter scan={scan} moreLabel="Show more moments" />
@@ -61,7 +73,16 @@ export function CalendarView({
     error,
     retry,
   } = useLiveValue(createYearSummariesSource(fixationIds, getYear(month)));
-  const dayCounts = sumCounts(summaries?.map((summary) => summary.dayCounts) ?? []);
+  const unsentMoments = useDrafts()
+    .filter(isQueued)
+    .filter(
+      ({ fixationId, baseRevision }) => baseRevision === null && fixationIds.includes(fixationId),
+    )
+    .map((draft) => previewMoment(draft));
+  const dayCounts = sumCounts([
+    ...(summaries ?? []).map((summary) => summary.dayCounts),
+    ...unsentMoments.map(({ day }) => ({ [day]: 1 })),
+  ]);
   const lastLoggedDay = Object.keys(dayCounts)
     .filter((day) => getMonth(day) === month)
     .sort()
@@ -83,14 +104,15 @@ export function CalendarView({
         />
       </View>
       <View className={paneClass}>
-        {!summaries && <PendingState error={error} retry={retry} />}
-        {summaries && selectedDay && (
+        {selectedDay && (summaries || selectedDay in dayCounts) && (
           <DayMoments
             day={selectedDay}
-            summaries={summaries}
+            summaries={summaries ?? []}
+            unsentMoments={unsentMoments.filter(({ day }) => day === selectedDay)}
             showsFixationNames={fixationIds.length > 1}
           />
         )}
+        {!summaries && <PendingState error={error} retry={retry} />}
         {summaries && !selectedDay && (
           <Text tone="secondary" className="py-6 text-center">
             No moments this month. Days with moments get a dot.

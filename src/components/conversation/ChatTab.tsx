@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Column } from '@/components/ui/Column';
+import { StaleListBanner } from '@/components/ui/StaleListBanner';
 import { EmptyState, PendingState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { createMessagesSource } from '@/lib/data/conversations';
@@ -24,7 +25,7 @@ export function ChatTab(access: FixationAccess): ReactElement {
   useReadMarker(
     membership.id,
     'chatReadAt',
-    messages.items && hasUnreadMessages(access) ? fixation.lastMessageAt : null,
+    messages.isLive && hasUnreadMessages(access) ? fixation.lastMessageAt : null,
   );
 
   if (posts.length === 0) {
@@ -51,11 +52,11 @@ export function ChatTab(access: FixationAccess): ReactElement {
           </Text>
         )}
         <MessageBubble
-          access={access}
+          fixationId={fixation.id}
           post={post}
           startsGroup={startsDay || previousPost.authorId !== post.authorId}
           isSelected={post.id === selectedId}
-          onToggle={() => setSelectedId(post.id === selectedId ? null : post.id)}
+          onSelect={setSelectedId}
         />
       </>
     );
@@ -71,7 +72,11 @@ export function ChatTab(access: FixationAccess): ReactElement {
       renderRow={(post, index) => renderPost(post, index + hiddenCount)}
       onLoadMore={messages.loadMore}
       onVisibleItemChange={messages.setVisibleItem}
-      ListFooterComponent={<View className="h-2" />}
+      ListFooterComponent={
+        <Column className="pb-2">
+          <StaleListBanner {...messages} />
+        </Column>
+      }
     />
   );
 }

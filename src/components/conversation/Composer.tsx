@@ -26,10 +26,19 @@ const COMMENT_SETTINGS = {
   errorCode: 'comment-too-long',
 } as const;
 
+/** Safari marks the Enter that confirms composed text with this code, and not with `isComposing`. */
+const IME_KEY_CODE = 229;
+
 /** In a browser, Enter sends, unless Shift is held or an input method is composing. */
 function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
-  const { key, shiftKey, isComposing } = nativeEvent as Partial<KeyboardEvent>;
-  return Platform.OS === 'web' && key === 'Enter' && !shiftKey && !isComposing;
+  const { key, shiftKey, isComposing, keyCode } = nativeEvent as Partial<KeyboardEvent>;
+  return (
+    Platform.OS === 'web' &&
+    key === 'Enter' &&
+    !shiftKey &&
+    !isComposing &&
+    keyCode !== IME_KEY_CODE
+  );
 }
 
 interface ComposerProps {

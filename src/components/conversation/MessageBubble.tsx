@@ -1,17 +1,18 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { MediaImage } from '@/components/media/MediaImage';
 import { MediaViewer } from '@/components/media/MediaViewer';
 import { Avatar } from '@/components/people/Avatar';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getThumbnailId } from '@/lib/domain/documentIds';
 import { formatDeviceTime } from '@/lib/domain/formatting';
-import type { FixationAccess } from '@/lib/domain/permissions';
+import { useFixation, useOwnMembership } from '@/lib/hooks/useFixations';
 import { usePerson } from '@/lib/hooks/usePeople';
-import type { ThreadPost } from '@/lib/hooks/useThread';
-import { IconButton } from '@/components/ui/IconButton';
 import { useShare } from '@/lib/hooks/useShare';
+import type { ThreadPost } from '@/lib/hooks/useThread';
+import { useUserId } from '@/lib/hooks/useUserId';
 import { CopyIcon } from '@/theme/icons';
 import { DeletePostButton } from './DeletePostButton';
 import { PendingPostStatus } from './PendingPostStatus';
@@ -39,9 +40,11 @@ function MessagePhoto({ imageId }: { imageId: string }): ReactElement {
 }
 
 function MessageActions({
-  access,
+  fixationId,
   post,
-}: Pick<MessageBubbleProps, 'access' | 'post'>): ReactElement {
+}: Pick<MessageBubbleProps, 'fixationId' | 'post'>): ReactElement {
+  const fixation = useFixation(fixationId);
+  const membership = useOwnMembership(fixationId);
   const { copyText } = useShare();
   return (
     <View className="flex-row">
@@ -53,30 +56,30 @@ function MessageActions({
           onPress={() => copyText(post.text)}
         />
       )}
-      <DeletePostButton access={access} post={post} />
+      {fixation && membership && <DeletePostButton access={{ fixation, membership }} post={post} />}
     </View>
   );
 }
 
 interface MessageBubbleProps {
-  access: FixationAccess;
+  fixationId: string;
   post: ThreadPost;
   /** False when the previous message is from the same person on the same day. */
   startsGroup: boolean;
   /** A selected message shows its actions. */
   isSelected: boolean;
-  onToggle(): void;
+  onSelect(postId: string | null): void;
 }
 
-export function MessageBubble({
-  access,
+export const MessageBubble = memo(function MessageBubble({
+  fixationId,
   post,
   startsGroup,
   isSelected,
-  onToggle,
+  onSelect,
 }: MessageBubbleProps): ReactElement {
-  const author = usePerson(access.fixation.id, post.authorId);
-  const isOwn = post.authorId === access.membership.userId;
+  const author = usePerson(fixationId, post.authorId);
+  const isOwn = post.authorId === useUserId();
   return (
     <View
       className={`flex-row gap-2 pb-1 ${startsGroup ? 'pt-2' : ''} ${isOwn ? 'pl-10' : 'pr-6'}`}
@@ -93,7 +96,7 @@ export function MessageBubble({
           <Touchable
             aria-expanded={isSelected}
             className="min-h-11 flex-row flex-wrap items-end justify-end gap-x-3 rounded-card px-3 py-2"
-            onPress={onToggle}
+            onPress={() => onSelect(isSelected ? null : post.id)}
           >
             <Text size="reading" className="shrink grow">
               {post.text}
@@ -103,7 +106,7 @@ export function MessageBubble({
             </Text>
           </Touchable>
         </View>
-        {isSelected && <MessageActions access={access} post={post} />}
+        {isSelected && <MessageActions fixationId={fixationId} post={post} />}
         {post.pendingPost && (
           <View className="-mt-1 w-full">
             <PendingPostStatus post={post.pendingPost} />
@@ -112,4 +115,4 @@ export function MessageBubble({
       </View>
     </View>
   );
-}
+});

@@ -74,6 +74,7 @@ export function LogTypeDesigner({
           <Column>
             <LogTypeRow
               logType={logType}
+              storedConfig={storedLogTypes.find(({ id }) => id === logType.id)?.config}
               index={index}
               rowCount={activeLogTypes.length}
               isExpanded={logType.id === expandedId}

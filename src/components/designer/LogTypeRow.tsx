@@ -22,6 +22,7 @@ import {
 
 interface LogTypeRowProps {
   logType: LogType;
+  storedConfig: LogType['config'] | undefined;
   index: number;
   rowCount: number;
   isExpanded: boolean;
@@ -34,6 +35,7 @@ interface LogTypeRowProps {
 
 export function LogTypeRow({
   logType,
+  storedConfig,
   index,
   rowCount,
   isExpanded,
@@ -99,6 +101,7 @@ export function LogTypeRow({
           {Settings && (
             <Settings
               config={logType.config}
+              storedConfig={storedConfig}
               onChange={(config) => onChange({ ...logType, config: config as LogType['config'] })}
             />
           )}

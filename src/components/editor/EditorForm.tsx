@@ -9,9 +9,9 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { getInputContext } from '@/lib/device/locale';
-import { navigateBack } from '@/lib/device/navigation';
 import { getFieldInput, listEditableLogTypes } from '@/lib/domain/momentForm';
 import { useAction } from '@/lib/hooks/useAction';
+import { useLeaveScreen } from '@/lib/hooks/useLeaveScreen';
 import { useOutbox } from '@/lib/hooks/useOutbox';
 import { requestConfirmation } from '@/lib/stores/confirmationStore';
 import { useConnectionStore } from '@/lib/stores/connectionStore';
@@ -76,6 +76,7 @@ export function EditorForm({
 }): ReactElement {
   const session = useEditorSession();
   const outbox = useOutbox();
+  const { goBack } = useLeaveScreen();
   const { target, hasChanges, formErrors, storageError } = useStore(session.state);
 
   const save = useAction(
@@ -85,7 +86,7 @@ export function EditorForm({
         .getState()
         .items.some(({ id, files }) => id === target.id && files.length > 0);
       if (hasFiles && !useConnectionStore.getState().isOffline) return 'uploading';
-      navigateBack(parentPath);
+      goBack(parentPath);
       return 'closed';
     },
     { hasInlineError: true, worksOffline: true },
@@ -100,7 +101,7 @@ export function EditorForm({
       });
       if (!isConfirmed) return;
       await session.discard();
-      navigateBack(parentPath);
+      goBack(parentPath);
     },
     { worksOffline: true },
   );

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/ui/Screen';
-import { ErrorState } from '@/components/ui/States';
+import { ErrorState, LoadingState } from '@/components/ui/States';
 import { AppError } from '@/lib/domain/errors';
 import type { EditorSession } from '@/lib/outbox/editorSession';
 import type { Fixation } from '@/lib/schemas/fixation';
@@ -14,6 +14,9 @@ interface MomentEditorProps {
   openSession(): Promise<EditorSession | null>;
 }
 
+/** A closed editor keeps its draft until its files are prepared, so the next one waits for that. */
+let lastSessionClosed: Promise<unknown> = Promise.resolve();
+
 /** Holds an editor session open for as long as it is mounted. */
 export function MomentEditor({
   title,
@@ -26,9 +29,11 @@ export function MomentEditor({
 
   const startSession = useEffectEvent(openSession);
   useEffect(() => {
-    const openedSession = startSession();
+    const openedSession = lastSessionClosed.then(() => startSession());
     void openedSession.then(setSession);
-    return () => void openedSession.then((current) => current?.close());
+    return () => {
+      lastSessionClosed = Promise.allSettled([openedSession.then((current) => current?.close())]);
+    };
   }, [attempt]);
 
   useEffect(() => session?.setLogTypes(fixation.logTypes), [session, fixation.logTypes]);
@@ -36,6 +41,7 @@ export function MomentEditor({
   if (!session) {
     return (
       <Screen title={title} parentPath={parentPath}>
+        {session === undefined && <LoadingState />}
         {session === null && (
           <ErrorState
             error={new AppError('draft-open-elsewhere')}

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -12,6 +11,7 @@ import { callOperation } from '@/lib/data/operations';
 import { formatCount } from '@/lib/domain/formatting';
 import { areNamesEqual } from '@/lib/domain/text';
 import { useAction } from '@/lib/hooks/useAction';
+import { useLeaveScreen } from '@/lib/hooks/useLeaveScreen';
 import type { Fixation } from '@/lib/schemas/fixation';
 import { ExportFirstButton } from './ExportFirstButton';
 
@@ -22,6 +22,7 @@ export function DeleteFixationDialog({
   fixation: Fixation;
   onClose(): void;
 }): ReactElement {
+  const { goHome } = useLeaveScreen();
   const [typedName, setTypedName] = useState('');
   const {
     data: counts,
@@ -33,10 +34,7 @@ export function DeleteFixationDialog({
     gcTime: 0,
   });
   const deletion = useAction(
-    () =>
-      callOperation('deleteFixation', { fixationId: fixation.id, typedName }).then(() =>
-        router.dismissTo('/'),
-      ),
+    () => callOperation('deleteFixation', { fixationId: fixation.id, typedName }).then(goHome),
     { hasInlineError: true },
   );
 

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import type { FixationAccess } from '@/lib/domain/permissions';
 import { useFixation, useOwnMembership } from '@/lib/hooks/useFixations';
+import { useSyncError } from '@/lib/hooks/useSyncError';
 import { retrySync } from '@/lib/stores/connectionStore';
 import { UnavailableScreen } from './UnavailableScreen';
 
@@ -14,10 +15,11 @@ export function withFixationAccess(
     const { fixationId } = useLocalSearchParams<{ fixationId: string }>();
     const fixation = useFixation(fixationId);
     const membership = useOwnMembership(fixationId);
+    const syncError = useSyncError();
 
     if (fixation && !membership)
       return (
-        <UnavailableScreen title={fixation.name} pending={{ error: null, retry: retrySync }} />
+        <UnavailableScreen title={fixation.name} pending={{ error: syncError, retry: retrySync }} />
       );
     if (!fixation || !membership || !isAllowed({ fixation, membership }))
       return <UnavailableScreen title="Fixation" />;

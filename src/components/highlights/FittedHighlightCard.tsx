@@ -7,7 +7,7 @@ import { CARD_ASPECT_RATIO, describeHighlight, HighlightCard } from './Highlight
 /** A highlight card at its parent's width. */
 export function FittedHighlightCard({ highlight }: { highlight: Highlight }): ReactElement {
   const [width, setWidth] = useState(0);
-  const photoUrls = useHighlightPhotos(highlight.photoIds);
+  const { data: photoUrls, error } = useHighlightPhotos(highlight.photoIds);
   return (
     <View
       accessible
@@ -17,7 +17,13 @@ export function FittedHighlightCard({ highlight }: { highlight: Highlight }): Re
       style={{ aspectRatio: CARD_ASPECT_RATIO }}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
-      {width > 0 && <HighlightCard highlight={highlight} photoUrls={photoUrls} width={width} />}
+      {width > 0 && (
+        <HighlightCard
+          highlight={highlight}
+          photoUrls={photoUrls ?? (error ? [] : undefined)}
+          width={width}
+        />
+      )}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { ErrorState } from '@/components/ui/States';
 import { sharing } from '@/lib/device/sharing';
 import { viewCapture } from '@/lib/device/viewCapture';
 import { useAction } from '@/lib/hooks/useAction';
@@ -15,7 +16,7 @@ const IMAGE_SIZE = { width: 1080, height: 1080 / CARD_ASPECT_RATIO };
 /** Captures an off-screen copy of the card, so that the image has one size on every device. */
 export function ShareHighlightButton({ highlight }: { highlight: Highlight }): ReactElement {
   const cardRef = useRef<View>(null);
-  const photoUrls = useHighlightPhotos(highlight.photoIds);
+  const { data: photoUrls, error, refetch } = useHighlightPhotos(highlight.photoIds);
   const [loadedUrls, setLoadedUrls] = useState<string[]>([]);
   const markLoaded = useCallback(
     (url: string) => setLoadedUrls((urls) => (urls.includes(url) ? urls : [...urls, url])),
@@ -33,6 +34,7 @@ export function ShareHighlightButton({ highlight }: { highlight: Highlight }): R
     { worksOffline: true },
   );
 
+  if (error && !photoUrls) return <ErrorState error={error} onRetry={refetch} />;
   return (
     <>
       <Button

@@ -10,8 +10,21 @@ import type { ChoiceConfig } from '@/lib/domain/log-kinds/choice';
 import { CircleDotIcon } from '@/theme/icons';
 import type { InputProps, KindViews, SettingsProps } from './types';
 
-/** The server keeps an option that is left out here, and marks it as removed. */
-function ChoiceSettings({ config, onChange }: SettingsProps<ChoiceConfig>): ReactElement {
+function ChoiceSettings({
+  config,
+  storedConfig,
+  onChange,
+}: SettingsProps<ChoiceConfig>): ReactElement {
+  /** Moments may refer to a stored option, so removing one only marks it. */
+  function changeOptions(activeOptions: ChoiceConfig['options']): void {
+    const hasOption = (options: ChoiceConfig['options'], optionId: string): boolean =>
+      options.some(({ id }) => id === optionId);
+    const removedOptions = (storedConfig?.options ?? [])
+      .filter(({ id }) => hasOption(config.options, id) && !hasOption(activeOptions, id))
+      .map((option) => ({ ...option, removed: true }));
+    onChange({ ...config, options: [...activeOptions, ...removedOptions] });
+  }
+
   return (
     <>
       <Field label="Options">
@@ -19,7 +32,7 @@ function ChoiceSettings({ config, onChange }: SettingsProps<ChoiceConfig>): Reac
           itemName="option"
           items={config.options.filter(({ removed }) => !removed)}
           createItem={() => ({ id: createId(), label: '', removed: false })}
-          onChange={(options) => onChange({ ...config, options })}
+          onChange={changeOptions}
           renderItem={({ item, position, isNew, changeItem }) => (
             <TextBox
               label={`Option ${position}`}

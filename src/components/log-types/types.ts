@@ -3,6 +3,8 @@ import type { LucideIcon } from '@/theme/icons';
 
 export interface SettingsProps<Config> {
   config: Config;
+  /** As the server has it. Undefined for a log type that is not saved yet. */
+  storedConfig?: Config;
   onChange(config: Config): void;
 }
 

@@ -24,12 +24,13 @@ export function MediaImage({
   hasFallback = false,
 }: MediaImageProps): ReactElement {
   const { url, error, refresh } = useMediaUrl(fileId);
-  const [retriedFileId, setRetriedFileId] = useState<string | null>(null);
+  const [failure, setFailure] = useState<{ fileId: string; url: string | undefined } | null>(null);
+  const hasFailed = url === undefined ? error !== null : failure?.url === url;
 
-  function retryOnce(): void {
-    if (retriedFileId === fileId) return;
-    setRetriedFileId(fileId);
-    refresh();
+  /** The first failure may be an expired URL, so it asks for a new one. */
+  function handleLoadError(): void {
+    if (failure?.fileId !== fileId) refresh();
+    setFailure({ fileId, url });
   }
 
   return (
@@ -48,10 +49,10 @@ export function MediaImage({
         cachePolicy="memory"
         accessibilityLabel=""
         draggable={false}
-        onError={retryOnce}
+        onError={handleLoadError}
         style={StyleSheet.absoluteFill}
       />
-      {error && url === undefined && !hasFallback && <Icon icon={ImageOffIcon} />}
+      {hasFailed && !hasFallback && <Icon icon={ImageOffIcon} />}
     </View>
   );
 }

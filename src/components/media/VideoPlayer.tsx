@@ -1,12 +1,21 @@
+import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { PendingState } from '@/components/ui/States';
+import { ErrorState, PendingState } from '@/components/ui/States';
+import { AppError } from '@/lib/domain/errors';
 import { useMediaUrl } from '@/lib/hooks/useMediaUrl';
 
-function Playback({ url }: { url: string }): ReactElement {
+function Playback({ url, onRetry }: { url: string; onRetry(): void }): ReactElement {
   const player = useVideoPlayer(url);
-  useEffect(() => player.play(), [player]);
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const isReady = status === 'readyToPlay';
+  useEffect(() => {
+    if (isReady && player.currentTime === 0) player.play();
+  }, [player, isReady]);
+
+  if (status === 'error')
+    return <ErrorState error={new AppError('playback-failed')} onRetry={onRetry} />;
   return (
     <VideoView
       player={player}
@@ -17,12 +26,23 @@ function Playback({ url }: { url: string }): ReactElement {
   );
 }
 
-/** Starts playing when it mounts. */
+/** Starts playing as soon as it can. */
 export function VideoPlayer({ fileId }: { fileId: string }): ReactElement {
   const { url, error, refresh } = useMediaUrl(fileId);
+  const [attempt, setAttempt] = useState(0);
+
+  function retryPlayback(): void {
+    setAttempt(attempt + 1);
+    refresh();
+  }
+
   return (
     <View className="flex-1 justify-center">
-      {url ? <Playback url={url} /> : <PendingState error={error} retry={refresh} />}
+      {url ? (
+        <Playback key={`${attempt} ${url}`} url={url} onRetry={retryPlayback} />
+      ) : (
+        <PendingState error={error} retry={refresh} />
+      )}
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
+import { StaleListBanner } from '@/components/ui/StaleListBanner';
 import { EmptyState, LoadingState, PendingState } from '@/components/ui/States';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { hasFlashcards } from '@/lib/domain/flashcards';
@@ -12,7 +12,7 @@ import { routes } from '@/lib/domain/routes';
 import { hasUnreadMoments } from '@/lib/domain/unread';
 import { useMoments } from '@/lib/hooks/useMoments';
 import { useReadMarker } from '@/lib/hooks/useReadMarker';
-import { CloudOffIcon, LayersIcon } from '@/theme/icons';
+import { LayersIcon } from '@/theme/icons';
 import { getTemplateStyle } from '@/theme/templateStyles';
 import { MomentCard } from './MomentCard';
 
@@ -22,7 +22,7 @@ export function MomentsTab(access: FixationAccess): ReactElement {
   useReadMarker(
     membership.id,
     'momentsReadAt',
-    hasUnreadMoments(access) && !moments.error ? fixation.lastLogAt : null,
+    hasUnreadMoments(access) && moments.isLive ? fixation.lastLogAt : null,
   );
 
   if (!moments.items) return <PendingState {...moments} />;
@@ -63,15 +63,7 @@ export function MomentsTab(access: FixationAccess): ReactElement {
       }
       ListFooterComponent={
         <Column className="pb-3">
-          {moments.error ? (
-            <Banner
-              icon={CloudOffIcon}
-              color="secondary"
-              message="Other moments load when there is a connection."
-            />
-          ) : (
-            moments.hasMore && <LoadingState />
-          )}
+          {moments.error ? <StaleListBanner {...moments} /> : moments.hasMore && <LoadingState />}
         </Column>
       }
     />

@@ -8,6 +8,7 @@ export function TagLinks({ tags }: { tags: string[] }): ReactElement[] {
     <TouchableLink
       key={index}
       href={routes.tagSearch(tag)}
+      push
       className="min-h-11 min-w-11 max-w-full justify-center rounded-input"
     >
       <Text tone="purple">#{tag}</Text>

@@ -13,7 +13,7 @@ const SIZES = {
   large: { boxClass: 'h-18 w-18', textSize: 'title' },
 } as const;
 
-export function getMemberAccent(userId: string): (typeof memberAccents)[number] {
+function getMemberAccent(userId: string): (typeof memberAccents)[number] {
   return memberAccents[hashText(userId) % memberAccents.length] ?? 'purple';
 }
 

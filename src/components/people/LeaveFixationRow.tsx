@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ExportFirstButton } from '@/components/fixations/ExportFirstButton';
 import { Button } from '@/components/ui/Button';
@@ -8,15 +7,16 @@ import { ActionRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { callOperation } from '@/lib/data/operations';
 import { useAction } from '@/lib/hooks/useAction';
+import { useLeaveScreen } from '@/lib/hooks/useLeaveScreen';
 import { LogOutIcon } from '@/theme/icons';
 
 export function LeaveFixationRow({ fixationId }: { fixationId: string }): ReactElement {
+  const { goHome } = useLeaveScreen();
   const [isOpen, setIsOpen] = useState(false);
   const closeDialog = (): void => setIsOpen(false);
-  const leave = useAction(
-    () => callOperation('leaveFixation', { fixationId }).then(() => router.dismissTo('/')),
-    { hasInlineError: true },
-  );
+  const leave = useAction(() => callOperation('leaveFixation', { fixationId }).then(goHome), {
+    hasInlineError: true,
+  });
 
   return (
     <>

@@ -8,10 +8,10 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { callOperation } from '@/lib/data/operations';
-import { navigateBack } from '@/lib/device/navigation';
 import { canManage, type FixationAccess } from '@/lib/domain/permissions';
 import { routes } from '@/lib/domain/routes';
 import { useAction } from '@/lib/hooks/useAction';
+import { useLeaveScreen } from '@/lib/hooks/useLeaveScreen';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
 
 function Designer({ fixation }: FixationAccess): ReactElement {
@@ -19,12 +19,13 @@ function Designer({ fixation }: FixationAccess): ReactElement {
   const [showsErrors, setShowsErrors] = useState(false);
   const logTypes = editedLogTypes ?? fixation.logTypes;
   const parentPath = routes.settings(fixation.id);
+  const { goBack } = useLeaveScreen();
   const allowLeaving = useDiscardGuard(editedLogTypes !== null);
 
   async function saveLogTypes(): Promise<void> {
     await callOperation('updateLogTypes', { fixationId: fixation.id, logTypes });
     allowLeaving();
-    navigateBack(parentPath);
+    goBack(parentPath);
   }
   const save = useAction(() => saveLogTypes().catch(openPlansOnLimit), { hasInlineError: true });
 

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MomentEditor } from '@/components/editor/MomentEditor';
 import { UnavailableScreen } from '@/components/fixations/UnavailableScreen';
@@ -6,11 +5,12 @@ import { routes } from '@/lib/domain/routes';
 import { useFixation } from '@/lib/hooks/useFixations';
 import { useMoment } from '@/lib/hooks/useMoments';
 import { useDraft, useOutbox } from '@/lib/hooks/useOutbox';
+import { useRouteId } from '@/lib/hooks/useRouteParams';
 import { useUserId } from '@/lib/hooks/useUserId';
 import { openMomentEditor } from '@/lib/outbox/openEditor';
 
 export function EditMomentScreen(): ReactElement {
-  const { momentId } = useLocalSearchParams<{ momentId: string }>();
+  const momentId = useRouteId('momentId');
   const userId = useUserId();
   const outbox = useOutbox();
   const draft = useDraft(momentId);

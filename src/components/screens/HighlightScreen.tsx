@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FittedHighlightCard } from '@/components/highlights/FittedHighlightCard';
 import { ShareHighlightButton } from '@/components/highlights/ShareHighlightButton';
@@ -8,16 +7,18 @@ import { EmptyState, PendingState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { deleteHighlight } from '@/lib/data/highlights';
 import { createDocumentSource } from '@/lib/data/liveSources';
-import { navigateBack } from '@/lib/device/navigation';
 import { getHighlightId } from '@/lib/domain/documentIds';
 import { useAction } from '@/lib/hooks/useAction';
+import { useLeaveScreen } from '@/lib/hooks/useLeaveScreen';
 import { useLiveValue } from '@/lib/hooks/useLiveValue';
+import { useRouteId } from '@/lib/hooks/useRouteParams';
 import { useUserId } from '@/lib/hooks/useUserId';
 import { requestConfirmation } from '@/lib/stores/confirmationStore';
 import { SparklesIcon, TrashIcon } from '@/theme/icons';
 
 export function HighlightScreen(): ReactElement {
-  const { month } = useLocalSearchParams<{ month: string }>();
+  const month = useRouteId('month');
+  const { goBack } = useLeaveScreen();
   const highlightId = getHighlightId(useUserId(), month);
   const {
     value: highlight,
@@ -33,7 +34,7 @@ export function HighlightScreen(): ReactElement {
     });
     if (!isConfirmed) return;
     await deleteHighlight(highlightId);
-    navigateBack('/highlights');
+    goBack('/highlights');
   });
 
   return (

@@ -1,4 +1,4 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CommentThread } from '@/components/conversation/CommentThread';
 import { ReactionBar } from '@/components/conversation/ReactionBar';
@@ -10,16 +10,17 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TouchableLink } from '@/components/ui/TouchableLink';
 import { callOperation } from '@/lib/data/operations';
-import { navigateBack } from '@/lib/device/navigation';
 import { formatDay, formatTime } from '@/lib/domain/formatting';
 import { canDeleteContent, canEditContent } from '@/lib/domain/permissions';
 import { routes } from '@/lib/domain/routes';
 import { getLocalTime } from '@/lib/domain/timeZones';
 import { useAction } from '@/lib/hooks/useAction';
+import { useLeaveScreen } from '@/lib/hooks/useLeaveScreen';
 import { useFixation, useOwnMembership } from '@/lib/hooks/useFixations';
-import { useMoment } from '@/lib/hooks/useMoments';
-import { invalidateMomentScans } from '@/lib/hooks/useMomentScan';
+import { evictMoment, useMoment } from '@/lib/hooks/useMoments';
 import { useDraft, useOutbox } from '@/lib/hooks/useOutbox';
+import { useRouteId } from '@/lib/hooks/useRouteParams';
+import type { Fixation } from '@/lib/schemas/fixation';
 import type { Moment } from '@/lib/schemas/moment';
 import { requestConfirmation } from '@/lib/stores/confirmationStore';
 import { PencilIcon, TrashIcon } from '@/theme/icons';
@@ -30,14 +31,15 @@ function describeOccurrence(moment: Moment): string {
 }
 
 export function MomentScreen(): ReactElement {
-  const { momentId } = useLocalSearchParams<{ momentId: string }>();
+  const momentId = useRouteId('momentId');
   const { moment, storedMoment, error, retry } = useMoment(momentId);
   const fixation = useFixation(moment?.fixationId);
   const membership = useOwnMembership(moment?.fixationId);
+  const { goBack } = useLeaveScreen();
   const outbox = useOutbox();
   const draft = useDraft(momentId);
 
-  const deletion = useAction(async (fixationId: string) => {
+  const deletion = useAction(async (parentFixation: Fixation) => {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this moment?',
       message: "Its photos, reactions and comments go with it, for everyone. This can't be undone.",
@@ -46,8 +48,8 @@ export function MomentScreen(): ReactElement {
     if (!isConfirmed) return;
     await callOperation('deleteContent', { collection: 'moments', id: momentId });
     await outbox.discardDraft(momentId);
-    invalidateMomentScans();
-    navigateBack(routes.fixation(fixationId));
+    evictMoment(parentFixation, momentId);
+    goBack(routes.fixation(parentFixation.id));
   });
 
   if (!moment && draft?.submission && !deletion.isPending)
@@ -76,7 +78,7 @@ export function MomentScreen(): ReactElement {
               icon={TrashIcon}
               label="Delete"
               disabled={deletion.isPending}
-              onPress={() => deletion.run(fixation.id)}
+              onPress={() => deletion.run(fixation)}
             />
           )}
         </>

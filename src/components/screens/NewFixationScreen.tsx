@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { findDesignError } from '@/components/designer/findDesignError';
 import { LogTypeDesigner } from '@/components/designer/LogTypeDesigner';
 import { CoverPicker } from '@/components/fixations/CoverPicker';
@@ -12,6 +12,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { fetchDocument } from '@/lib/data/documents';
+import { amendCreatedFixation } from '@/lib/data/fixations';
 import { callOperation } from '@/lib/data/operations';
 import { createId } from '@/lib/device/createId';
 import type { PreparedMedia } from '@/lib/device/media/types';
@@ -21,6 +23,7 @@ import { routes } from '@/lib/domain/routes';
 import { getTemplate, parseTemplateKey, type TemplateKey } from '@/lib/domain/templates';
 import { useAction } from '@/lib/hooks/useAction';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
+import { useLeaveScreen } from '@/lib/hooks/useLeaveScreen';
 import { useOutbox } from '@/lib/hooks/useOutbox';
 import { uploadCover } from '@/lib/outbox/uploadCover';
 import { nameSchema } from '@/lib/schemas/common';
@@ -37,6 +40,8 @@ function FixationForm({ templateKey }: { templateKey: TemplateKey | null }): Rea
     logTypes: createTemplateLogTypes(templateKey),
   }));
   const [values, setValues] = useState(initialValues);
+  const firstSubmissionRef = useRef<typeof values | null>(null);
+  const { replaceWith } = useLeaveScreen();
   const [cover, setCover] = useState<PreparedMedia | null>(null);
   const [showsErrors, setShowsErrors] = useState(false);
   const allowLeaving = useDiscardGuard(values !== initialValues || cover !== null);
@@ -44,7 +49,12 @@ function FixationForm({ templateKey }: { templateKey: TemplateKey | null }): Rea
   const formError = nameError ? 'Check the name.' : findDesignError(values.logTypes);
 
   async function createFixation(): Promise<void> {
+    firstSubmissionRef.current ??= values;
     await callOperation('createFixation', values);
+    const staleFixation =
+      firstSubmissionRef.current !== values &&
+      (await fetchDocument('fixations', values.fixationId));
+    if (staleFixation) await amendCreatedFixation(staleFixation, values);
     if (cover) {
       await uploadCover(outbox, values.fixationId, cover).catch((error) =>
         showToast(`The cover wasn't added. ${describeError(error)}`, 'error'),
@@ -52,7 +62,7 @@ function FixationForm({ templateKey }: { templateKey: TemplateKey | null }): Rea
     }
     await waitForFixation(values.fixationId);
     allowLeaving();
-    router.replace(routes.fixation(values.fixationId));
+    replaceWith(routes.fixation(values.fixationId));
   }
   const creation = useAction(() => createFixation().catch(openPlansOnLimit), {
     hasInlineError: true,

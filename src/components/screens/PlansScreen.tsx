@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OverLimitBanner } from '@/components/plans/OverLimitBanner';
 import { PlanCard } from '@/components/plans/PlanCard';
@@ -9,8 +9,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { describeErrorCode, isErrorCode } from '@/lib/domain/errors';
 import { isPlanErrorCode, PLANS } from '@/lib/domain/plans';
-import { navigateBack } from '@/lib/device/navigation';
 import { useAction } from '@/lib/hooks/useAction';
+import { useLeaveScreen } from '@/lib/hooks/useLeaveScreen';
 import { useLayout } from '@/lib/hooks/useLayout';
 import { useUser } from '@/lib/hooks/useUser';
 import { planSchema, type Plan } from '@/lib/schemas/user';
@@ -36,6 +36,7 @@ function confirmDowngrade(plan: Plan): Promise<boolean> {
 
 export function PlansScreen(): ReactElement {
   const { reason, resume } = useLocalSearchParams<{ reason?: string; resume?: string }>();
+  const { goBack, replaceWith } = useLeaveScreen();
   const { isDesktop } = useLayout();
   const currentPlan = useUser().plan;
   const { subscriptionService } = getAppConfig();
@@ -45,8 +46,8 @@ export function PlansScreen(): ReactElement {
     if (outcome !== 'purchased' && outcome !== 'restored')
       return showToast(UNCHANGED_MESSAGES[outcome], 'error');
     showToast(outcome === 'purchased' ? 'Your plan has changed' : 'Your purchase is restored');
-    if (resume === 'new-fixation') router.replace('/fixations/new');
-    else if (limitCode) navigateBack('/');
+    if (resume === 'new-fixation') replaceWith('/fixations/new');
+    else if (limitCode) goBack('/');
   }
 
   const purchase = useAction(async (plan: Plan) => {

@@ -33,7 +33,7 @@ function Review({ fixation }: FixationAccess): ReactElement {
         {deck.dueCards && deck.hasCards && (
           <EmptyState
             icon={CheckIcon}
-            title="Done for now"
+            title={deck.hasMore ? 'This round is done' : 'Done for now'}
             message="Each card returns when it is about to be forgotten."
           >
             {deck.hasMore && <Button label="Look for more cards" onPress={deck.loadNextBatch} />}

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { FixationFilter } from '@/components/fixations/FixationFilter';
 import { SearchFilters } from '@/components/search/SearchFilters';
@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/States';
 import { TextBox } from '@/components/ui/TextBox';
 import { listCandidateFilters, type SearchCriteria } from '@/lib/domain/search';
 import { useFixation, useFixations } from '@/lib/hooks/useFixations';
+import { useRouteParams } from '@/lib/hooks/useRouteParams';
 import { SearchIcon } from '@/theme/icons';
 
 /** Each search costs reads, so it waits for a pause in typing. */
@@ -19,7 +20,7 @@ type SearchParams = Partial<Record<keyof SearchCriteria | 'fixationId', string>>
 
 /** The criteria live in the URL, so that a reload and Back both keep them. */
 export function SearchScreen(): ReactElement {
-  const params = useLocalSearchParams<SearchParams>();
+  const params: SearchParams = useRouteParams();
   const navigation = useNavigation<{ setParams(params: SearchParams): void }>();
   const [typedText, setTypedText] = useState(params.text ?? '');
   const allFixations = useFixations();

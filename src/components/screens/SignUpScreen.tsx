@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -11,6 +10,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
 import { createLogin, normalizeEmail } from '@/lib/data/auth';
 import { useIsInvited } from '@/lib/hooks/useIsInvited';
+import { useRouteParams } from '@/lib/hooks/useRouteParams';
 import { LIMITS } from '@/lib/schemas/limits';
 import { signUpSchema, type SignUp } from '@/lib/schemas/signUp';
 import { useSessionStore } from '@/lib/stores/sessionStore';
@@ -22,7 +22,7 @@ function startSignUp({ email, password, displayName }: SignUp): Promise<void> {
 }
 
 export function SignUpScreen(): ReactElement {
-  const { referral } = useLocalSearchParams<{ referral?: string }>();
+  const { referral } = useRouteParams();
   const isInvited = useIsInvited();
   const { control, handleSubmit, setFocus } = useForm<SignUp>({
     resolver: zodResolver(signUpSchema),

@@ -108,23 +108,25 @@ export function StatsTab({ fixation }: FixationAccess): ReactElement {
               caption={`On ${formatCount(Object.keys(dayCounts).length, 'day')}`}
             />
             {statistics.map(
-              ({ logType, figure, caption, breakdown }) =>
-                !breakdown && (
+              ({ logType, ...statistic }) =>
+                'figure' in statistic && (
                   <FigureCard
                     key={logType.id}
                     icon={KIND_VIEWS[logType.kind].icon}
                     title={logType.label}
-                    figure={figure}
-                    caption={caption}
+                    {...statistic}
                   />
                 ),
             )}
           </Grid>
           {statistics.map(
-            ({ logType, breakdown }) =>
-              breakdown && (
+            ({ logType, ...statistic }) =>
+              'breakdown' in statistic && (
                 <ChartCard key={logType.id} title={logType.label}>
-                  <Ranking entries={breakdown} renderLabel={(label) => <Text>{label}</Text>} />
+                  <Ranking
+                    entries={statistic.breakdown}
+                    renderLabel={(label) => <Text>{label}</Text>}
+                  />
                 </ChartCard>
               ),
           )}

@@ -3,17 +3,17 @@ import type { ReactElement } from 'react';
 import { Touchable } from './Touchable';
 import type { TouchableProps } from './Touchable.types';
 
-type TouchableLinkProps = TouchableProps & Pick<LinkProps, 'href' | 'replace' | 'dismissTo'>;
+type TouchableLinkProps = TouchableProps & Pick<LinkProps, 'href' | 'push' | 'dismissTo'>;
 
 /** A `Touchable` that navigates. On the web it is a real anchor. */
 export function TouchableLink({
   href,
-  replace,
+  push,
   dismissTo,
   ...props
 }: TouchableLinkProps): ReactElement {
   return (
-    <Link href={href} replace={replace} dismissTo={dismissTo} asChild>
+    <Link href={href} push={push} dismissTo={dismissTo} asChild>
       <Touchable role="link" {...props} />
     </Link>
   );

@@ -1,7 +1,6 @@
 import { limit, orderBy, setDoc, where } from 'firebase/firestore';
-import { deduplicateById } from '@/lib/domain/arrays';
 import { getReviewId } from '@/lib/domain/documentIds';
-import { listDeckCards, type DeckCard } from '@/lib/domain/flashcards';
+import { getNextDueAt, listDeckCards, listDueCards, type DeckCard } from '@/lib/domain/flashcards';
 import { getKindTerm } from '@/lib/domain/search';
 import type { Fixation } from '@/lib/schemas/fixation';
 import type { Moment } from '@/lib/schemas/moment';
@@ -10,13 +9,16 @@ import { fetchDocument, fetchDocuments, getReference } from './documents';
 import { advanceScan, createTermScan, type MomentScan } from './momentScans';
 import { withTimeout } from './timeouts';
 
-/** A batch reads this many moments with due cards, as many again in date order, and their reviews. */
+/** Each page reads this many moments and their reviews. */
 const BATCH_MOMENT_COUNT = 8;
+/** A batch stops after this many pages that hold no new card. */
+const MAX_SCAN_PAGES = 2;
 
 export interface DeckBatch {
   cards: DeckCard[];
   /** Where the next batch continues to look for new cards. */
   nextScan: MomentScan | null;
+  hasMore: boolean;
 }
 
 async function fetchReviews(userId: string, moments: Moment[]): Promise<Review[]> {
@@ -31,44 +33,59 @@ async function fetchReviews(userId: string, moments: Moment[]): Promise<Review[]
   ]);
 }
 
-/** The cards that have been due the longest, and those of the moments at `scan` (null: the newest). */
+/** The cards of the moments whose reviews have been due the longest, one list per moment. */
+async function fetchDueCards(userId: string, fixation: Fixation): Promise<DeckCard[][]> {
+  const dueReviews = await fetchDocuments('reviews', [
+    where('userId', '==', userId),
+    where('fixationId', '==', fixation.id),
+    where('nextDueAt', '<=', new Date()),
+    orderBy('nextDueAt'),
+    limit(BATCH_MOMENT_COUNT),
+  ]);
+  return Promise.all(
+    dueReviews.map(async (review) => {
+      const moment = await fetchDocument('moments', review.momentId);
+      if (!moment) return [];
+      const cards = listDeckCards(fixation.logTypes, moment, review);
+      // An edit may have removed the due card, which would leave this review due forever.
+      const nextDueAt = getNextDueAt(cards, Date.now());
+      if (nextDueAt > Date.now()) await saveReview({ ...review, nextDueAt });
+      return cards;
+    }),
+  );
+}
+
+/** Due cards, and the cards of the next moments in `scan`. A null `scan` starts at the newest. */
 export async function fetchDeckBatch(
   userId: string,
   fixation: Fixation,
   scan: MomentScan | null,
 ): Promise<DeckBatch> {
-  const [dueReviews, page] = await Promise.all([
-    fetchDocuments('reviews', [
-      where('userId', '==', userId),
-      where('fixationId', '==', fixation.id),
-      where('nextDueAt', '<=', new Date()),
-      orderBy('nextDueAt'),
-      limit(BATCH_MOMENT_COUNT),
-    ]),
-    advanceScan(
-      scan ?? createTermScan([fixation.id], [getKindTerm('flashcard')]),
-      BATCH_MOMENT_COUNT,
-    ),
-  ]);
-  const [dueMoments, pageReviews] = await Promise.all([
-    Promise.all(dueReviews.map(({ momentId }) => fetchDocument('moments', momentId))),
-    fetchReviews(userId, page.moments),
-  ]);
+  const dueCardsByMoment = await fetchDueCards(userId, fixation);
+  const cards = dueCardsByMoment.flat();
 
-  const reviews = [...dueReviews, ...pageReviews];
-  const moments = deduplicateById([
-    ...dueMoments.filter((moment) => moment !== null),
-    ...page.moments,
-  ]);
+  let nextScan: MomentScan | null =
+    scan ?? createTermScan([fixation.id], [getKindTerm('flashcard')]);
+  for (let pageIndex = 0; nextScan && pageIndex < MAX_SCAN_PAGES; pageIndex += 1) {
+    const page = await advanceScan(nextScan, BATCH_MOMENT_COUNT);
+    const moments = page.moments.filter(({ id }) => !cards.some(({ momentId }) => momentId === id));
+    const reviews = await fetchReviews(userId, moments);
+    for (const moment of moments) {
+      cards.push(
+        ...listDeckCards(
+          fixation.logTypes,
+          moment,
+          reviews.find(({ momentId }) => momentId === moment.id),
+        ),
+      );
+    }
+    nextScan = page.nextScan;
+    if (listDueCards(cards, Date.now()).length > 0) break;
+  }
   return {
-    cards: moments.flatMap((moment) =>
-      listDeckCards(
-        fixation.logTypes,
-        moment,
-        reviews.find(({ momentId }) => momentId === moment.id),
-      ),
-    ),
-    nextScan: page.nextScan,
+    cards,
+    nextScan,
+    hasMore: nextScan !== null || dueCardsByMoment.length === BATCH_MOMENT_COUNT,
   };
 }
 

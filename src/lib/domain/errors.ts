@@ -1,6 +1,9 @@
 import { LIMITS } from '@/lib/schemas/limits';
+import { PLANS } from './plans';
 
-/** The user-facing text of every error. Screens never show any other error text. */
+const FREE_LIMITS = PLANS.free.limits;
+
+/** The user-facing text for each error code. A field's own messages are in its schema. */
 const ERROR_MESSAGES = {
   unknown: 'Something went wrong. Try again.',
   unreachable: "Heartwood can't be reached. Check your connection and try again.",
@@ -32,9 +35,9 @@ const ERROR_MESSAGES = {
   'referral-own': "You can't use your own referral code.",
   'referral-too-late': 'A referral code can only be used once, at sign-up.',
 
-  'fixation-limit': 'The Free plan includes 5 fixations. Delete one or upgrade to add more.',
-  'log-type-limit': 'The Free plan includes 10 log types per fixation. Remove one or upgrade.',
-  'people-limit': 'The Free plan includes 5 people per fixation. Remove someone or upgrade.',
+  'fixation-limit': `The Free plan includes ${FREE_LIMITS.fixations} fixations. Delete one or upgrade to add more.`,
+  'log-type-limit': `The Free plan includes ${FREE_LIMITS.logTypes} log types per fixation. Remove one or upgrade.`,
+  'people-limit': `The Free plan includes ${FREE_LIMITS.people} people per fixation. Remove someone or upgrade.`,
   'storage-limit': 'This would pass your storage. Remove some photos or videos, or upgrade.',
   'over-limit': 'You are over a limit of your plan, so nothing new can be added for now.',
   'invite-limit': `A fixation can have ${LIMITS.openInvitesPerFixation} open invites. Revoke one first.`,
@@ -54,8 +57,8 @@ const ERROR_MESSAGES = {
   'too-many-tags': `A moment can have ${LIMITS.tagsPerMoment} tags.`,
   'tag-too-long': `A tag can have up to ${LIMITS.tagLength} characters.`,
   'too-many-list-items': `A moment can hold ${LIMITS.listItemsPerMoment} checklist items or flashcards.`,
-  'comment-too-long': 'A comment can have up to 1,000 characters.',
-  'message-too-long': 'A message can have up to 2,000 characters.',
+  'comment-too-long': `A comment can have up to ${LIMITS.commentLength} characters.`,
+  'message-too-long': `A message can have up to ${LIMITS.messageLength} characters.`,
 
   'file-empty': 'That file is empty.',
   'file-unsupported': "That file isn't a photo or video that Heartwood can read.",
@@ -66,6 +69,7 @@ const ERROR_MESSAGES = {
   'video-damaged': "That video is damaged, or this device can't play it.",
   'video-too-large': 'A video can be up to 1 GB.',
   'video-too-long': 'A video can be up to 3 minutes long.',
+  'playback-failed': "This video didn't load, or this device can't play its format.",
   'upload-failed': "The upload didn't finish.",
 
   'media-unavailable': "Photos and videos aren't available in this build.",

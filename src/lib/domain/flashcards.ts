@@ -21,6 +21,9 @@ export const GRADES: { grade: Grade; label: string }[] = [
 /** A forgotten card is due in a minute. Cards due this soon return in the same sitting. */
 const LOOKAHEAD_MS = 2 * 60_000;
 
+/** Within the range of a Firestore timestamp. */
+const NEVER_DUE_AT = Date.UTC(9999, 0);
+
 const scheduler = fsrs({ relearning_steps: ['1m'] });
 
 export function hasFlashcards(logTypes: LogType[]): boolean {
@@ -47,6 +50,11 @@ export function listDueCards(cards: DeckCard[], now: number): DeckCard[] {
   return cards
     .filter((card) => getDueAt(card) <= now + LOOKAHEAD_MS)
     .sort((first, second) => getDueAt(first) - getDueAt(second));
+}
+
+/** When the first of `cards` is due. A new card is due now, and no cards are never due. */
+export function getNextDueAt(cards: DeckCard[], now: number): number {
+  return Math.min(NEVER_DUE_AT, ...cards.map(({ schedule }) => schedule?.due ?? now));
 }
 
 export function scheduleCard(

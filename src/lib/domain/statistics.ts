@@ -21,9 +21,7 @@ export function countLogsPerMonth(dayCounts: Counts, lastMonth: string): MonthCo
   });
 }
 
-export interface LogTypeStatistic extends Statistic {
-  logType: LogType;
-}
+type LogTypeStatistic = Statistic & { logType: LogType };
 
 export function listLogTypeStatistics(
   logTypes: LogType[],

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Grade } from 'ts-fsrs';
 import type { MomentScan } from '@/lib/data/momentScans';
 import { fetchDeckBatch, saveReview, type DeckBatch } from '@/lib/data/reviews';
-import { listDueCards, scheduleCard, type DeckCard } from '@/lib/domain/flashcards';
+import { getNextDueAt, listDueCards, scheduleCard, type DeckCard } from '@/lib/domain/flashcards';
 import type { Fixation } from '@/lib/schemas/fixation';
 import { queryClient } from '@/lib/stores/queryClient';
 import { useAction } from './useAction';
@@ -44,22 +44,20 @@ export function useDeck(fixation: Fixation): Deck {
     const schedule = scheduleCard(card.schedule, grade, Date.now());
     const cards = batch.cards.map((other) => (other === card ? { ...card, schedule } : other));
     queryClient.setQueryData<DeckBatch>(queryKey, { ...batch, cards });
-    const dueTimes = cards
-      .filter(({ momentId }) => momentId === card.momentId)
-      .map((sibling) => sibling.schedule?.due ?? Date.now());
+    const momentCards = cards.filter(({ momentId }) => momentId === card.momentId);
     await saveReview({
       userId,
       fixationId: fixation.id,
       momentId: card.momentId,
       schedules: { [card.id]: schedule },
-      nextDueAt: Math.min(...dueTimes),
+      nextDueAt: getNextDueAt(momentCards, Date.now()),
     });
   });
 
   return {
     dueCards: batch && listDueCards(batch.cards, dataUpdatedAt),
     hasCards: position.batchIndex > 0 || Boolean(batch?.cards.length),
-    hasMore: Boolean(batch?.nextScan),
+    hasMore: batch?.hasMore ?? false,
     error,
     retry: () => void refetch(),
     loadNextBatch: () =>

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { warnBeforeUnload } from '@/lib/device/unloadWarning';
 import { requestConfirmation } from '@/lib/stores/confirmationStore';
 
 const DISCARD_CONFIRMATION = {
@@ -17,6 +18,7 @@ export function useDiscardGuard(
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
 
+  useEffect(() => (hasChanges ? warnBeforeUnload() : undefined), [hasChanges]);
   usePreventRemove(hasChanges, async ({ data }) => {
     const canLeave = isSavedRef.current || (await requestConfirmation(confirmation));
     if (canLeave) navigation.dispatch(data.action);

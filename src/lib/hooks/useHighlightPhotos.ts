@@ -1,19 +1,22 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getThumbnailId } from '@/lib/domain/documentIds';
+import { getErrorCode } from '@/lib/domain/errors';
 import { resolveMediaUrl, URL_CACHE_OPTIONS } from './useMediaUrl';
 
-async function resolveAvailableUrls(photoIds: string[]): Promise<string[]> {
-  const results = await Promise.allSettled(
-    photoIds.map((id) => resolveMediaUrl(getThumbnailId(id))),
-  );
-  return results.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []));
+async function resolvePhotoUrl(photoId: string): Promise<string[]> {
+  try {
+    return [await resolveMediaUrl(getThumbnailId(photoId))];
+  } catch (error) {
+    if (getErrorCode(error) === 'unreachable') throw error;
+    return [];
+  }
 }
 
-/** The URLs of the photos that can be fetched. A card lays itself out around those. */
-export function useHighlightPhotos(photoIds: string[]): string[] | undefined {
+/** The URLs of the photos that still exist. A card lays itself out around those. */
+export function useHighlightPhotos(photoIds: string[]): UseQueryResult<string[]> {
   return useQuery({
     queryKey: ['highlightPhotos', photoIds],
-    queryFn: () => resolveAvailableUrls(photoIds),
+    queryFn: async () => (await Promise.all(photoIds.map(resolvePhotoUrl))).flat(),
     ...URL_CACHE_OPTIONS,
-  }).data;
+  });
 }

@@ -8,6 +8,7 @@ import type { Moment } from '@/lib/schemas/moment';
 import { queryClient } from '@/lib/stores/queryClient';
 import { cacheMoments, useRecentMomentsStore } from '@/lib/stores/recentMomentsStore';
 import { useLiveValue } from './useLiveValue';
+import { invalidateMomentScans } from './useMomentScan';
 import { useDraft, useDrafts } from './useOutbox';
 import { usePagedList, type PagedList } from './usePagedList';
 
@@ -36,6 +37,18 @@ export function useMoments(fixation: Fixation): PagedList<Moment> {
 /** Lets the moment's page draw at once with what a list has already loaded. */
 export function primeMoment(moment: Moment): void {
   queryClient.setQueryData(createDocumentSource('moments', moment.id).key, moment);
+}
+
+/** Removes a deleted moment from the caches of lists that have no listener to do it. */
+export function evictMoment(fixation: Fixation, momentId: string): void {
+  const cachedEntry = useRecentMomentsStore.getState().entriesByFixation[fixation.id];
+  if (cachedEntry)
+    cacheMoments(
+      { ...fixation, lastLogAt: cachedEntry.lastLogAt },
+      cachedEntry.moments.filter(({ id }) => id !== momentId),
+    );
+  queryClient.removeQueries({ queryKey: createMomentsSource(fixation.id).key });
+  invalidateMomentScans();
 }
 
 interface MomentState {

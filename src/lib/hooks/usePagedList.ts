@@ -8,13 +8,26 @@ export interface PagedList<Item> {
   /** Undefined until the first page has loaded. */
   items: Item[] | undefined;
   hasMore: boolean;
+  /** False while `items` come from an earlier visit. */
+  isLive: boolean;
   error: unknown;
   retry(): void;
   loadMore(): void;
   setVisibleItem(itemId: string): void;
 }
 
-export function usePagedList<Item>(source: PagedSource<Item>): PagedList<Item> {
+/** Keeps the identity of unchanged items, so that their memoized rows do not render again. */
+function reuseEqualItems<Item extends { id: string }>(
+  previousItems: Item[],
+  items: Item[],
+): Item[] {
+  const previousById = new Map(previousItems.map((item) => [item.id, item]));
+  return items.map((item) => replaceEqualDeep(previousById.get(item.id), item));
+}
+
+export function usePagedList<Item extends { id: string }>(
+  source: PagedSource<Item>,
+): PagedList<Item> {
   const sourceKey = JSON.stringify(source.key);
   const subscriptionRef = useRef<PagedSubscription | null>(null);
   const [latest, setLatest] = useState<{ sourceKey: string; value: PagedItems<Item> } | null>(null);
@@ -31,7 +44,10 @@ export function usePagedList<Item>(source: PagedSource<Item>): PagedList<Item> {
         items: newValue.items.slice(0, source.pageSize),
         hasMore: false,
       });
-      setLatest((previous) => replaceEqualDeep(previous, { sourceKey, value: newValue }));
+      setLatest((previous) => ({
+        sourceKey,
+        value: { ...newValue, items: reuseEqualItems(previous?.value.items ?? [], newValue.items) },
+      }));
       reportError(null);
     }, reportError),
   );
@@ -49,6 +65,7 @@ export function usePagedList<Item>(source: PagedSource<Item>): PagedList<Item> {
   return {
     items: value?.items,
     hasMore: value?.hasMore ?? false,
+    isLive: latest?.sourceKey === sourceKey,
     error,
     retry,
     loadMore,

@@ -1,12 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { setReadMarker, type ReadMarker } from '@/lib/data/members';
-
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
+import { useIsForeground } from './useIsForeground';
 
 /** Moves `marker` to `unreadAt` while the screen is in view. Null means that nothing is unread. */
 export function useReadMarker(
@@ -15,10 +10,7 @@ export function useReadMarker(
   unreadAt: number | null,
 ): void {
   const isFocused = useIsFocused();
-  const isForeground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState === 'active',
-  );
+  const isForeground = useIsForeground();
 
   useEffect(() => {
     if (!isFocused || !isForeground || unreadAt === null) return;

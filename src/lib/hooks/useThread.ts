@@ -15,10 +15,17 @@ export interface ThreadPost extends Pick<
   pendingPost?: PendingPost;
 }
 
+/** Keeps each post's identity, so that its memoized row does not render again. */
+const threadPostsBySource = new WeakMap<Message | Comment, ThreadPost>();
+
 function convertToThreadPost(post: Message | Comment): ThreadPost {
-  return 'sentAt' in post
-    ? { ...post, collection: 'messages', createdAt: post.sentAt }
-    : { ...post, collection: 'comments', imageId: null };
+  const threadPost: ThreadPost =
+    threadPostsBySource.get(post) ??
+    ('sentAt' in post
+      ? { ...post, collection: 'messages', createdAt: post.sentAt }
+      : { ...post, collection: 'comments', imageId: null });
+  threadPostsBySource.set(post, threadPost);
+  return threadPost;
 }
 
 /** `storedPosts`, which are newest first, as an oldest-first thread that ends with unsent posts. */

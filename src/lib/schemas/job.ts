@@ -14,4 +14,3 @@ export const jobSchema = z.object({
   target: deletionTargetSchema,
   createdAt: instantSchema,
 });
-export type Job = z.infer<typeof jobSchema>;

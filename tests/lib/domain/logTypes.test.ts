@@ -21,7 +21,7 @@ test('the templates between them use all ten kinds', () => {
   expect(new Set(kinds)).toEqual(new Set(logKindSchema.options));
 });
 
-test('a moment keeps showing an option that was removed', () => {
+test('an option that a stale designer omits is kept', () => {
   const logTypes = mergeLogTypes(
     [createChoice({ a: 'Cinema', b: 'Dinner' })],
     [createChoice({ b: 'Dinner' })],

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { idSchema } from '@/lib/schemas/common';
 import { LIMITS } from '@/lib/schemas/limits';
-import { formatCount } from '../formatting';
 import { BLANK_INPUT, validateInput } from './inputResults';
 import type { KindRules } from './types';
 
@@ -32,10 +31,7 @@ export type ChoiceConfig = z.infer<typeof configSchema>;
 const inputSchema = z.array(idSchema);
 const valueSchema = inputSchema.min(1);
 
-export function getSelectedOptions(
-  optionIds: string[],
-  config: ChoiceConfig,
-): ChoiceConfig['options'] {
+function getSelectedOptions(optionIds: string[], config: ChoiceConfig): ChoiceConfig['options'] {
   return config.options.filter(({ id }) => optionIds.includes(id));
 }
 
@@ -57,24 +53,18 @@ export const choiceRules: KindRules<ChoiceConfig, string[], string[]> = {
   exportValue: formatSelection,
   mergeConfig: (storedConfig, submittedConfig) => {
     const submittedIds = new Set(submittedConfig.options.map(({ id }) => id));
-    const omittedOptions = storedConfig.options
-      .filter(({ id }) => !submittedIds.has(id))
-      .map((option) => ({ ...option, removed: true }));
+    const omittedOptions = storedConfig.options.filter(({ id }) => !submittedIds.has(id));
     return { ...submittedConfig, options: [...submittedConfig.options, ...omittedOptions] };
   },
   measureValue: (optionIds, config) => ({
     amount: 0,
     optionIds: getSelectedOptions(optionIds, config).map(({ id }) => id),
   }),
-  describeTotals: ({ count, optionCounts }, { options }) => {
+  describeTotals: ({ optionCounts }, { options }) => {
     const breakdown = options
       .map(({ id, label }) => ({ label, count: optionCounts[id] ?? 0 }))
       .filter((option) => option.count > 0)
       .sort((first, second) => second.count - first.count);
-    return {
-      figure: breakdown[0]?.label ?? '',
-      caption: `Chosen most, in ${formatCount(count, 'moment')}`,
-      breakdown,
-    };
+    return { breakdown };
   },
 };

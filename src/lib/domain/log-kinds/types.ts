@@ -21,11 +21,8 @@ export interface Totals {
   optionCounts: Record<string, number>;
 }
 
-export interface Statistic {
-  figure: string;
-  caption: string;
-  breakdown?: { label: string; count: number }[];
-}
+export type Statistic =
+  { figure: string; caption: string } | { breakdown: { label: string; count: number }[] };
 
 /**
  * The pure rules of one kind of log type. `Config` is its settings, `Value` is what a moment
