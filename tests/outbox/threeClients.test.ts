@@ -7,7 +7,7 @@ import { expectSummaryCount, listMoments } from './support/serverState';
 import { TestDevice } from './support/TestDevice';
 
 const STEP_COUNT = Number(process.env.MODEL_STEP_COUNT ?? 200);
-const SEED = Number(process.env.MODEL_SEED ?? 1);
+const SEED = Number(process.env.MODEL_SEED ?? 7);
 const TIMEOUT_MS = 60_000 + STEP_COUNT * 1_000;
 const MAX_CHOICES_PER_STEP = 40;
 const REPORTED_STEP_COUNT = 20;
@@ -58,11 +58,7 @@ async function runSteps(journal, clients) {
       });
     }
   }
-  console.log(
-    COMMANDS.map(
-      ({ name }) => name + ' ' + history.filter((line) => line.endsWith(name)).length,
-    ).join('\n'),
-  ); // TEMP
+  return history;
 }
 
 async function emptyOutbox(journal, client) {
@@ -87,11 +83,14 @@ test(
       cache: { moments: [] },
     }));
 
-    await runSteps(journal, clients);
+    const history = await runSteps(journal, clients);
 
     for (const client of clients) await emptyOutbox(journal, client);
     for (const client of clients) await expectTotalsToMatch(model, client);
     await expectSummaryCount(journal.fixation, model.moments.size);
+    // A run that misses a command is too short, or needs another seed.
+    const commandNames = COMMANDS.map(({ name }) => name);
+    expect(commandNames.filter((name) => !history.some((step) => step.endsWith(name)))).toEqual([]);
   },
   TIMEOUT_MS,
 );
