@@ -51,7 +51,7 @@ function createTrigger<Name extends CollectionName>(
     if (latest) {
       const tasks = startTasks(context, { before, after, latest });
       await settleAll(tasks.filter((task) => task !== false));
-    } else if (!change.after.exists) {
+    } else if (change.before.exists && !change.after.exists) {
       await handleMalformedDeletion?.(context, change.before);
     }
   };
