@@ -108,7 +108,7 @@ export function createMediaServer(context: ServerContext): Express {
         ),
       );
       const media = await readDocument(context, 'media', fileId);
-      assertAccess(media);
+      assertAccess(media && existsSync(getMediaPath(fileId)));
       response.sendFile(getMediaPath(fileId), {
         dotfiles: 'allow',
         headers: {
