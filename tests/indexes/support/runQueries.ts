@@ -1,4 +1,5 @@
 import { createCommentsSource, createMessagesSource } from '@/lib/data/conversations';
+import { exportSource } from '@/lib/data/exportSource';
 import { createFixationsSource } from '@/lib/data/fixations';
 import { createHighlightsSource } from '@/lib/data/highlights';
 import {
@@ -70,6 +71,8 @@ export async function runAppQueries() {
   await Promise.all([
     ...sources.map(readFirstValue),
     fetchMomentCounts(fixation.id, account.id),
+    exportSource.fetchAccount(account.id, () => undefined),
+    exportSource.fetchFixation(fixation.id, () => undefined),
     fetchTagOptions([fixation.id]),
     fetchAuthorOptions([fixation.id]),
     fetchDeckBatch(account.id, fixation, null),
