@@ -1,14 +1,4 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
+const { createMetroConfig } = require('../metro.base.config');
 
-const rootDirectory = path.join(__dirname, '..');
-
-module.exports = withNativeWind(
-  { ...getDefaultConfig(__dirname), watchFolders: [rootDirectory] },
-  {
-    input: path.join(rootDirectory, 'src/theme/global.css'),
-    configPath: path.join(rootDirectory, 'tailwind.config.ts'),
-    disableTypeScriptGeneration: true,
-  },
-);
+module.exports = createMetroConfig(__dirname, { watchFolders: [path.join(__dirname, '..')] });
