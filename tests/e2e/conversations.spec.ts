@@ -89,14 +89,14 @@ test('older messages load without moving the visible ones', async ({ page, owner
   );
   await getText(page, 'Message 0').hover();
   await page.mouse.wheel(0, -5000);
-  const topMessage = getText(page, 'Message 23');
+  const topMessage = getText(page, 'Message 18');
   await expect(topMessage).toBeInViewport({ ratio: 1 });
   await topMessage.hover();
   const initialBox = await topMessage.boundingBox();
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await Promise.allSettled(heldRoutes.map((route) => route.continue()));
-  await expect(getText(page, 'Message 25')).toBeAttached();
+  await expect(getText(page, 'Message 20')).toBeAttached();
   await expect.poll(() => topMessage.boundingBox()).toEqual(initialBox);
 });
 

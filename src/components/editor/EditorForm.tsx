@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { KIND_VIEWS } from '@/components/log-types/registry';
@@ -13,6 +13,7 @@ import { getFieldInput, listEditableLogTypes } from '@/lib/domain/momentForm';
 import { useAction } from '@/lib/hooks/useAction';
 import { useLeaveScreen } from '@/lib/hooks/useLeaveScreen';
 import { useOutbox } from '@/lib/hooks/useOutbox';
+import type { LogType } from '@/lib/schemas/logType';
 import { requestConfirmation } from '@/lib/stores/confirmationStore';
 import { useConnectionStore } from '@/lib/stores/connectionStore';
 import { useEditorSession } from './editorContext';
@@ -20,26 +21,47 @@ import { OccurrenceField } from './OccurrenceField';
 import { TagsField } from './TagsField';
 import { UploadProgress } from './UploadProgress';
 
+interface LogTypeFieldProps {
+  logType: LogType;
+  input: unknown;
+  error: string | undefined;
+}
+
+/** Memoized, so that typing in one field does not render the others. */
+const LogTypeField = memo(function LogTypeField({
+  logType: { id, kind, label, config },
+  input,
+  error,
+}: LogTypeFieldProps): ReactElement {
+  const session = useEditorSession();
+  const { Input } = KIND_VIEWS[kind];
+  return (
+    <Field label={label} error={error}>
+      <Input
+        logTypeId={id}
+        label={label}
+        config={config}
+        input={input}
+        onChange={(newInput) => session.changeInput(id, newInput)}
+      />
+    </Field>
+  );
+});
+
 function EditorFields(): ReactElement {
   const session = useEditorSession();
   const { target, form, formErrors } = useStore(session.state);
   const context = getInputContext();
   return (
     <View className="gap-6">
-      {listEditableLogTypes(target.logTypes, form).map((logType) => {
-        const { Input } = KIND_VIEWS[logType.kind];
-        return (
-          <Field key={logType.id} label={logType.label} error={formErrors?.fields[logType.id]}>
-            <Input
-              logTypeId={logType.id}
-              label={logType.label}
-              config={logType.config}
-              input={getFieldInput(logType, form, context)}
-              onChange={(input) => session.changeInput(logType.id, input)}
-            />
-          </Field>
-        );
-      })}
+      {listEditableLogTypes(target.logTypes, form).map((logType) => (
+        <LogTypeField
+          key={logType.id}
+          logType={logType}
+          input={getFieldInput(logType, form, context)}
+          error={formErrors?.fields[logType.id]}
+        />
+      ))}
       <TagsField
         fixationId={target.fixationId}
         form={form}

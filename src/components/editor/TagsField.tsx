@@ -9,7 +9,7 @@ import { useLiveValue } from '@/lib/hooks/useLiveValue';
 import type { MomentForm } from '@/lib/schemas/draft';
 import { PlusIcon, XIcon } from '@/theme/icons';
 
-const CANDIDATE_TAG_COUNT = 30;
+const CANDIDATE_TAG_COUNT = 20;
 const VISIBLE_SUGGESTION_COUNT = 6;
 
 interface TagsFieldProps {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { LucideIcon } from '@/theme/icons';
 import { colors, ICON_STROKE_WIDTH, type ColorName } from '@/theme/tokens';
@@ -10,7 +10,7 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'secondary',
   size = 20,
@@ -26,4 +26,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

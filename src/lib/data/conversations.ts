@@ -6,7 +6,7 @@ import { callOperation } from './operations';
 import { createPagedSource, type PagedSource } from './pagedSources';
 import { withTimeout } from './timeouts';
 
-const MESSAGES_PAGE_SIZE = 25;
+const MESSAGES_PAGE_SIZE = 20;
 const COMMENTS_PAGE_SIZE = 15;
 
 /** Newest first. */
