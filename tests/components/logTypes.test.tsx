@@ -199,7 +199,12 @@ describe('displays', () => {
   });
 
   test('media plays a video', async () => {
-    const player = { play: jest.fn() };
+    const player = {
+      status: 'readyToPlay',
+      currentTime: 0,
+      play: jest.fn(),
+      addListener: () => ({ remove: jest.fn() }),
+    };
     useVideoPlayer.mockReturnValue(player);
     await measureCarousel('1 / 2');
     await pressControl('Next');

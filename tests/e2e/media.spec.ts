@@ -8,6 +8,7 @@ import {
   createHeicPhoto,
   createPhoto,
   createTextFileNamedJpg,
+  createTransparentPng,
   createTruncatedJpeg,
   createVideo,
   isPatternUpright,
@@ -61,6 +62,12 @@ test('stored photos and videos hold no location or camera tags', async ({ page, 
   expect((await sharp(photo).metadata()).exif).toBeUndefined();
   expect(photo.includes(CAMERA_MODEL)).toBe(false);
   expect(video.includes(VIDEO_LOCATION)).toBe(false);
+});
+
+test('the transparent area of a PNG is stored as white', async ({ page, fixation }) => {
+  await pickFiles(page, await createTransparentPng());
+  const [file] = await saveAndReadFiles(page, fixation);
+  expect([...(await sharp(file).raw().toBuffer()).subarray(0, 3)]).toEqual([255, 255, 255]);
 });
 
 test('a HEIC photo is stored as a JPEG', async ({ page, fixation }) => {

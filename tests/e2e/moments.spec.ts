@@ -1,9 +1,9 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { getMediaPath } from '../../dev/media-server/mediaDirectory';
 import { createMember, createMoment, readData } from '../support/testData';
 import { expectStoredImage, getButton, getText, signIn } from './support/actions';
 import { expect, test } from './support/ownerFixtures';
-import { createPhotoMoment } from './support/storedData';
+import { createPhotoMoment, readStoredFile } from './support/storedData';
 
 test("another member's moment appears at the top of an open list", async ({
   page,
@@ -117,4 +117,13 @@ test('a malformed moment id shows No access', async ({ page, owner }) => {
   await signIn(page, owner);
   await page.goto('/moments/a%2Fb');
   await expect(getText(page, 'No access')).toBeVisible();
+});
+
+test('the full-screen view downloads the stored photo', async ({ page, owner, fixation }) => {
+  const { id, photos } = await createPhotoMoment(fixation);
+  await signIn(page, owner, `/moments/${id}`);
+  await getButton(page, 'View photo 1 full screen').click();
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Save or share this photo').click();
+  expect(readFileSync(await (await download).path())).toEqual(await readStoredFile(photos[0].id));
 });

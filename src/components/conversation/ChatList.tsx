@@ -20,6 +20,8 @@ export const ChatList: ChatListComponent = ({ sentItemId, ...props }) => {
     <FlashList
       {...useListProps(props)}
       ref={listRef}
+      // No key closes the keyboard of a multiline input on iOS.
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onStartReached={props.onLoadMore}
       onStartReachedThreshold={0.2}

@@ -1,6 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View, type FlatList } from 'react-native';
+import { Gesture, GestureHandlerRootView } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { KIND_VIEWS } from '@/components/log-types/registry';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { createId } from '@/lib/device/createId';
 import { KIND_RULES } from '@/lib/domain/log-kinds/registry';
 import { createLogType, submittedLogTypeSchema } from '@/lib/domain/logTypes';
+import { useRevealFocusedInput } from '@/lib/hooks/useRevealFocusedInput';
 import type { LogKind, LogType } from '@/lib/schemas/logType';
 import { AddLogTypeButton } from './AddLogTypeButton';
 import { LogTypeRow } from './LogTypeRow';
@@ -32,6 +33,13 @@ export function LogTypeDesigner({
   children,
 }: LogTypeDesignerProps): ReactElement {
   const [expandedId, setExpandedId] = useState<string | null>(null);
+  const listRef = useRef<FlatList<LogType>>(null);
+  useRevealFocusedInput(listRef);
+  // The list's default gesture would also take the sideways swipe that goes back on iOS.
+  const panGesture = useMemo(
+    () => Gesture.Pan().activeOffsetX([-20, 20]).activeOffsetY([0, 0]),
+    [],
+  );
   const activeLogTypes = logTypes.filter(({ removed }) => !removed);
   const removedLogTypes = logTypes.filter(({ removed }) => removed);
 
@@ -66,6 +74,8 @@ export function LogTypeDesigner({
   return (
     <GestureHandlerRootView>
       <ReorderableList
+        ref={listRef}
+        panGesture={panGesture}
         data={activeLogTypes}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"

@@ -11,7 +11,7 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { Grid } from '@/components/ui/Grid';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useDroppedFiles } from '@/lib/device/media/useDroppedFiles';
+import { useIncomingFiles } from '@/lib/device/media/useIncomingFiles';
 import { removeAtIndex } from '@/lib/domain/arrays';
 import { describeErrorCode } from '@/lib/domain/errors';
 import { useLayout } from '@/lib/hooks/useLayout';
@@ -37,7 +37,7 @@ function MediaInput({
       target.logTypes.find(({ kind, removed }) => kind === 'media' && !removed)?.id === logTypeId,
   );
   const isAvailable = getAppConfig().mediaStore !== undefined;
-  const { isDragging } = useDroppedFiles(
+  const { isDragging } = useIncomingFiles(
     (files) => session.addFiles(logTypeId, files),
     isAvailable && isFocused && isDropTarget,
   );

@@ -36,7 +36,9 @@ export function MediaImage({
   return (
     <View
       className="pointer-events-none absolute inset-0 items-center justify-center"
-      {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
+      {...(label
+        ? { accessible: true, role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
     >
       <Image
         // URLs expire, so the file's id is the cache key.

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { describeError } from '@/lib/domain/errors';
 import { Text } from './Text';
 
@@ -11,6 +12,11 @@ export function ErrorText({
   error?: unknown;
 }): ReactElement | null {
   const text = message ?? (error ? describeError(error) : null);
+  useEffect(() => {
+    // iOS has no live regions.
+    if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+
   if (!text) return null;
   return (
     <Text role="alert" aria-live="polite" tone="red">

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { colors } from '@/theme/tokens';
 
 export interface TextBoxProps extends TextInputProps {
@@ -22,6 +22,7 @@ export function TextBox({
       keyboardAppearance="dark"
       placeholderTextColor={colors.placeholder}
       cursorColor={colors.purple}
+      selectionColor={Platform.select({ ios: colors.purple })}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       {...props}
       className={`min-h-12 min-w-0 rounded-input border bg-row px-3 py-3 font-regular text-input text-primary web:outline-2 web:-outline-offset-2 web:outline-purple web:focus-visible:outline ${isInvalid ? 'border-red' : 'border-row'} ${props.multiline ? 'web:[field-sizing:content]' : ''} ${className}`}

@@ -6,6 +6,7 @@ import {
   OAuthProvider,
   onAuthStateChanged,
   reauthenticateWithCredential,
+  sendEmailVerification,
   sendPasswordResetEmail,
   signInWithCredential,
   signOut,
@@ -88,9 +89,11 @@ export function signIn(credential: AuthCredential): Promise<void> {
 }
 
 export async function createLogin(email: string, password: string): Promise<void> {
-  await withTimeout(
+  const { user } = await withTimeout(
     createUserWithEmailAndPassword(getAppConfig().auth, normalizeEmail(email), password),
   );
+  // Optional. A verified address keeps its password when Google or Apple later signs in with it.
+  sendEmailVerification(user).catch(() => undefined);
 }
 
 export async function reauthenticate(credential: AuthCredential): Promise<void> {

@@ -12,7 +12,8 @@ export const sharing: Sharing = {
   shareFile: async (uri, fileName, mimeType) => {
     const namedFile = new File(Paths.cache, fileName);
     if (namedFile.exists) namedFile.delete();
-    await new File(uri).copy(namedFile);
+    if (uri.startsWith('file:')) await new File(uri).copy(namedFile);
+    else await File.downloadFileAsync(uri, namedFile);
     await shareAsync(namedFile.uri, { mimeType });
     return 'shared';
   },

@@ -3,6 +3,6 @@ export type ShareOutcome = 'shared' | 'cancelled' | 'copied' | 'downloaded';
 
 export interface Sharing {
   shareLink(message: string, url: string): Promise<ShareOutcome>;
-  /** `uri` is a file URI on phones, and a data or object URL on the web. */
+  /** `uri` is a download URL, a file URI on phones, or a data or object URL on the web. */
   shareFile(uri: string, fileName: string, mimeType: string): Promise<ShareOutcome>;
 }

@@ -1,6 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ShareOutcome, Sharing } from './sharing.types';
 
+const DOWNLOAD_URL_LIFETIME_MS = 60_000;
+
 /** Null when this browser has no share sheet for `data`, or no longer allows it for this tap. */
 async function openShareSheet(data: ShareData): Promise<ShareOutcome | null> {
   try {
@@ -22,7 +24,10 @@ export const sharing: Sharing = {
       files: [new File([blob], fileName, { type: mimeType })],
     });
     if (outcome) return outcome;
-    Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
+    // Browsers ignore `download` on a link to another origin.
+    const href = URL.createObjectURL(blob);
+    Object.assign(document.createElement('a'), { href, download: fileName }).click();
+    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_URL_LIFETIME_MS);
     return 'downloaded';
   },
 };

@@ -49,7 +49,7 @@ export const OPERATION_INPUTS = {
 
   deleteContent: z.strictObject({
     collection: z.enum(['moments', 'comments', 'messages', 'reactions']),
-    id: z.string().regex(/^[\w-]{1,260}$/),
+    id: z.string().regex(/^[A-Za-z0-9-]{1,128}(_[A-Za-z0-9-]{1,128})?$/),
   }),
 
   reserveMedia: z.strictObject({

@@ -21,7 +21,7 @@ export const PLANS: Record<Plan, { title: string; limits: PlanUsage }> = {
 /** How long a paid plan outlasts `planRenewsAt` without a renewal. */
 export const RENEWAL_GRACE_MS = 7 * DAY_MS;
 
-export const ERROR_CODES_BY_LIMIT: Record<PlanLimit, ErrorCode> = {
+const ERROR_CODES_BY_LIMIT: Record<PlanLimit, ErrorCode> = {
   fixations: 'fixation-limit',
   people: 'people-limit',
   logTypes: 'log-type-limit',

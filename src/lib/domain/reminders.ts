@@ -20,7 +20,7 @@ export interface ReminderOccurrence {
 }
 
 /** iOS keeps only this many pending notifications for an app. */
-export const MAX_PENDING_REMINDERS = 64;
+const MAX_PENDING_REMINDERS = 64;
 
 function listOccurrencesOnDay(reminders: FixationReminder[], day: string): ReminderOccurrence[] {
   return reminders

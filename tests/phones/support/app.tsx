@@ -37,7 +37,7 @@ const appStateListeners = new Set<(appState: string) => void>();
 export const subscriptionService = { purchase: jest.fn(), restore: jest.fn() };
 
 /** Runs pending promises, renders and short timers. */
-export async function settleApp() {
+async function settleApp() {
   for (let step = 0; step < SETTLE_STEP_COUNT; step += 1)
     await act(() => jest.advanceTimersByTimeAsync(SETTLE_STEP_MS));
 }

@@ -26,6 +26,10 @@ export const authModule = {
       throw Object.assign(new Error('Invalid credential'), { code: 'auth/invalid-credential' });
     changeUser(USER);
   },
-  createUserWithEmailAndPassword: async () => changeUser(USER),
+  async createUserWithEmailAndPassword() {
+    changeUser(USER);
+    return { user: USER };
+  },
+  sendEmailVerification: async () => undefined,
   signOut: async () => changeUser(null),
 };

@@ -23,7 +23,7 @@ export function writeDocument(path: string, fields: object) {
   listeners.forEach((notify) => notify());
 }
 
-export function removeDocument(path: string) {
+function removeDocument(path: string) {
   documentsByPath.delete(path);
   listeners.forEach((notify) => notify());
 }

@@ -87,7 +87,7 @@ export function canGetPath(actor, path) {
   return getDocFromServer(doc(clientsByActor[actor], path)).then(() => true, convertDenialToFalse);
 }
 
-export function canGet(actor, collectionName) {
+function canGet(actor, collectionName) {
   return canGetPath(actor, getSeededPath(collectionName));
 }
 
@@ -133,7 +133,7 @@ export function canUpdateWith(actor, collectionName, overrides) {
   return canUpdate(actor, collectionName, { ...REQUESTS[collectionName].changes, ...overrides });
 }
 
-export function canDelete(actor, collectionName) {
+function canDelete(actor, collectionName) {
   return canWrite(actor, getSeededPath(collectionName), deleteDoc);
 }
 

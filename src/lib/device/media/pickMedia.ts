@@ -3,28 +3,19 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   type ImagePickerOptions,
-  type ImagePickerResult,
 } from 'expo-image-picker';
 import { LIMITS } from '@/lib/schemas/limits';
+import { convertPickerResult } from './native/convertPickerResult';
 import type { PickMedia, PickResult } from './types';
 
 /** Below Android 10 the camera also asks for storage access, and rejects if that is refused. */
 const PERMISSION_REFUSED_CODE = 'ERR_USER_REJECTED_PERMISSIONS';
 
-function convertResult(result: ImagePickerResult): PickResult {
-  if (result.canceled) return { outcome: 'cancelled' };
-  const files = result.assets.map(({ uri, fileName, type }) => ({
-    source: uri,
-    name: fileName ?? (type === 'video' ? 'Video' : 'Photo'),
-  }));
-  return { outcome: 'picked', files };
-}
-
 async function pickFromCamera(options: ImagePickerOptions): Promise<PickResult> {
   const { granted } = await requestCameraPermissionsAsync();
   if (!granted) return { outcome: 'denied' };
   try {
-    return convertResult(
+    return convertPickerResult(
       await launchCameraAsync({ ...options, videoMaxDuration: LIMITS.videoSeconds }),
     );
   } catch (error) {
@@ -42,7 +33,7 @@ export const pickMedia: PickMedia = async ({ origin, allowsVideo, allowsMultiple
   if (origin === 'camera') return pickFromCamera(options);
 
   // The system picker shares only the chosen files, so it needs no permission.
-  return convertResult(
+  return convertPickerResult(
     await launchImageLibraryAsync({
       ...options,
       allowsMultipleSelection: allowsMultiple,

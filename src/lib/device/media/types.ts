@@ -21,7 +21,7 @@ export type PickResult =
 /** On the web, call it directly from a press handler: browsers require a user gesture. */
 export type PickMedia = (options: PickOptions) => Promise<PickResult>;
 
-export type UseDroppedFiles = (
+export type UseIncomingFiles = (
   onFiles: (files: PickedFile[]) => void,
   isEnabled: boolean,
 ) => { isDragging: boolean };

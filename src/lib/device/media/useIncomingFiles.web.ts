@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { UseDroppedFiles } from './types';
+import type { UseIncomingFiles } from './types';
 import { listPickedFiles } from './web/listPickedFiles';
 
 function hasFiles(transfer: DataTransfer | null): boolean {
@@ -11,7 +11,7 @@ function hasRichText(transfer: DataTransfer | null): boolean {
   return ['text/plain', 'text/html'].every((type) => transfer?.types.includes(type));
 }
 
-export const useDroppedFiles: UseDroppedFiles = (onFiles, isEnabled) => {
+export const useIncomingFiles: UseIncomingFiles = (onFiles, isEnabled) => {
   // A count, because `dragenter` and `dragleave` fire for every element that the pointer crosses.
   const [dragDepth, setDragDepth] = useState(0);
   const deliverFiles = useEffectEvent((transfer: DataTransfer | null): void => {
