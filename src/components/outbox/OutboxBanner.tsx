@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { isQueued, isSubmitted } from '@/lib/domain/drafts';
 import { formatCount } from '@/lib/domain/formatting';
-import { useDrafts, useUnreadableDraftCount } from '@/lib/hooks/useOutbox';
+import { useDrafts, useFailedPosts, useUnreadableDraftCount } from '@/lib/hooks/useOutbox';
 import { CircleAlertIcon, CloudUploadIcon } from '@/theme/icons';
 
 export function OutboxBanner(): ReactElement | null {
@@ -12,11 +12,13 @@ export function OutboxBanner(): ReactElement | null {
   const submittedCount = drafts.filter(isSubmitted).length;
   const queuedCount = drafts.filter(isQueued).length;
   const stuckCount = submittedCount - queuedCount + useUnreadableDraftCount();
+  const failedPostCount = useFailedPosts().length;
   const unsavedCount = drafts.length - submittedCount;
 
   const message = [
     queuedCount > 0 && `${formatCount(queuedCount, 'moment')} waiting to send`,
     stuckCount > 0 && `${formatCount(stuckCount, 'moment')} not sent`,
+    failedPostCount > 0 && `${formatCount(failedPostCount, 'message')} not sent`,
     unsavedCount > 0 && formatCount(unsavedCount, 'unsaved draft'),
   ]
     .filter(Boolean)

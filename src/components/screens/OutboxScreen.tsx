@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { DraftRow } from '@/components/outbox/DraftRow';
+import { FailedPostCard } from '@/components/outbox/FailedPostCard';
 import { QueueProgress } from '@/components/outbox/QueueProgress';
 import { UnreadableDraftsBanner } from '@/components/outbox/UnreadableDraftsBanner';
 import { Column } from '@/components/ui/Column';
@@ -7,7 +8,12 @@ import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { getBlockingErrorCode, isQueued } from '@/lib/domain/drafts';
-import { useAreDraftsLoaded, useDrafts, useUnreadableDraftCount } from '@/lib/hooks/useOutbox';
+import {
+  useAreDraftsLoaded,
+  useDrafts,
+  useFailedPosts,
+  useUnreadableDraftCount,
+} from '@/lib/hooks/useOutbox';
 import type { Draft } from '@/lib/schemas/draft';
 import { CheckIcon } from '@/theme/icons';
 
@@ -20,7 +26,9 @@ function compareDrafts(first: Draft, second: Draft): number {
 export function OutboxScreen(): ReactElement {
   const drafts = [...useDrafts()].sort(compareDrafts);
   const unreadableCount = useUnreadableDraftCount();
-  const isEmpty = useAreDraftsLoaded() && drafts.length + unreadableCount === 0;
+  const failedPosts = useFailedPosts();
+  const isEmpty =
+    useAreDraftsLoaded() && drafts.length + failedPosts.length + unreadableCount === 0;
   const queuedCount = drafts.filter(isQueued).length;
 
   return (
@@ -32,6 +40,9 @@ export function OutboxScreen(): ReactElement {
           <Column className="gap-3 pb-3">
             {queuedCount > 0 && <QueueProgress queuedCount={queuedCount} />}
             <UnreadableDraftsBanner />
+            {failedPosts.map((post) => (
+              <FailedPostCard key={post.id} post={post} />
+            ))}
             {isEmpty && (
               <EmptyState
                 icon={CheckIcon}

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ConfirmationHost } from '@/components/ui/ConfirmationHost';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { removeAbandonedFiles } from '@/lib/export/temporaryFiles';
 import { useAccountSync } from '@/lib/hooks/useAccountSync';
 import { useOfflineCache } from '@/lib/hooks/useOfflineCache';
 import { useUserId } from '@/lib/hooks/useUserId';
@@ -9,6 +10,7 @@ import { useUserId } from '@/lib/hooks/useUserId';
 export function AccountServices(): ReactElement {
   useAccountSync(useUserId());
   useOfflineCache();
+  useEffect(() => void removeAbandonedFiles(), []);
   return (
     <>
       <ConfirmationHost />

@@ -6,16 +6,14 @@ import { getOutbox } from '@/lib/outbox/deviceOutbox';
 import { registerForPush, unregisterFromPush } from '@/lib/session/pushRegistration';
 import { runOutbox } from '@/lib/session/runOutbox';
 import { syncJournal } from '@/lib/session/syncJournal';
-import { useConnectionStore } from '@/lib/stores/connectionStore';
+import { useConnectionStore, useIsSynced } from '@/lib/stores/connectionStore';
 import { useJournalStore } from '@/lib/stores/journalStore';
 import { invalidateMomentScans } from './useMomentScan';
 
 /** Runs the listeners, the outbox and the device registration of the signed-in account. */
 export function useAccountSync(userId: string): void {
   const syncAttempt = useConnectionStore((state) => state.syncAttempt);
-  const isSynced = useConnectionStore(
-    ({ isOffline, areFixationsCurrent }) => areFixationsCurrent && !isOffline,
-  );
+  const isSynced = useIsSynced();
   const hasUser = useJournalStore(({ user }) => user !== null);
 
   useEffect(() => syncJournal(userId), [userId, syncAttempt]);

@@ -5,7 +5,7 @@ import { getThumbnailId } from '@/lib/domain/documentIds';
 import { listMediaRefs, readFields } from '@/lib/domain/fields';
 import type { Fixation } from '@/lib/schemas/fixation';
 import { retainThumbnails } from '@/lib/session/retainThumbnails';
-import { useConnectionStore } from '@/lib/stores/connectionStore';
+import { useIsSynced } from '@/lib/stores/connectionStore';
 import { useJournalStore } from '@/lib/stores/journalStore';
 import { cacheMoments, useRecentMomentsStore } from '@/lib/stores/recentMomentsStore';
 import { useFixations } from './useFixations';
@@ -61,9 +61,7 @@ function listOfflineThumbnailIds(fixations: Fixation[]): string[] {
 export function useOfflineCache(): void {
   const fixations = useFixations();
   const entriesByFixation = useRecentMomentsStore((state) => state.entriesByFixation);
-  const isSynced = useConnectionStore(
-    ({ isOffline, areFixationsCurrent }) => areFixationsCurrent && !isOffline,
-  );
+  const isSynced = useIsSynced();
 
   useEffect(() => installation.requestPersistentStorage(), []);
 

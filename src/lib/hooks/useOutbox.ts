@@ -5,6 +5,7 @@ import type { Outbox } from '@/lib/outbox/createOutbox';
 import { getOutbox } from '@/lib/outbox/deviceOutbox';
 import type { SendState } from '@/lib/outbox/types';
 import type { Draft } from '@/lib/schemas/draft';
+import type { PendingPost } from '@/lib/schemas/pendingPost';
 import { useUserId } from './useUserId';
 
 export function useOutbox(): Outbox {
@@ -36,6 +37,16 @@ export function useAreDraftsLoaded(): boolean {
 
 export function useUnreadableDraftCount(): number {
   return useStore(useOutbox().drafts, ({ unreadableKeys }) => unreadableKeys.length);
+}
+
+/** Comments and messages that wait for the user to retry or discard them. */
+export function useFailedPosts(): PendingPost[] {
+  const { posts, sendStates } = useOutbox();
+  const pendingPosts = useStore(posts, ({ items }) => items);
+  return useStore(
+    sendStates,
+    useShallow((states) => pendingPosts.filter(({ id }) => states[id]?.status !== 'sending')),
+  );
 }
 
 export function useSendState(recordId: string): SendState | undefined {

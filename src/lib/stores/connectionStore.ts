@@ -5,7 +5,7 @@ interface ConnectionState {
   isOffline: boolean;
   /** Whether the server has confirmed the list of fixations since sign-in or start. */
   areFixationsCurrent: boolean;
-  /** The failure of one of Home's listeners, until that listener delivers again. */
+  /** The failure of one of Home's listeners, until the next reconnect or retry. */
   syncError: unknown;
   /** Increasing this restarts Home's listeners. */
   syncAttempt: number;
@@ -17,6 +17,10 @@ export const useConnectionStore = create<ConnectionState>(() => ({
   syncError: null,
   syncAttempt: 0,
 }));
+
+export function useIsSynced(): boolean {
+  return useConnectionStore((state) => state.areFixationsCurrent && !state.isOffline);
+}
 
 export function retrySync(): void {
   useConnectionStore.setState(({ syncAttempt }) => ({

@@ -11,7 +11,7 @@ const TRIGGER_TIMEOUT_MS = 45_000;
 const POLL_INTERVAL_MS = 200;
 
 /** Triggers run after a write returns, so this polls until `readValue` resolves to `expected`. */
-export async function waitUntilEqual(readValue, expected) {
+async function waitUntilEqual(readValue, expected) {
   const deadline = Date.now() + TRIGGER_TIMEOUT_MS;
   let actual = await readValue();
   while (!isDeepStrictEqual(actual, expected) && Date.now() < deadline) {
