@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { SubmitButton } from '@/components/auth/AuthControls';
 import { AuthScreen } from '@/components/auth/AuthScreen';
+import { DisplayNameField, ReferralCodeField } from '@/components/auth/ProfileFields';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { PendingState } from '@/components/ui/States';
 import { endLogin } from '@/lib/data/auth';
 import { callOperation } from '@/lib/data/operations';
@@ -71,21 +71,11 @@ function ProfileForm(): ReactElement {
       title="One last step"
       description="This is the name that the people you invite will see."
     >
-      <FormTextField
-        control={control}
-        name="displayName"
-        label="Display name"
-        autoComplete="name"
-        autoCapitalize="words"
-      />
-      <FormTextField
+      <DisplayNameField control={control} name="displayName" />
+      <ReferralCodeField
         control={control}
         name="referralCode"
-        label="Referral code"
-        placeholder="Optional"
         error={isReferralError ? describeError(error) : undefined}
-        autoCapitalize="characters"
-        autoCorrect={false}
         onSubmitEditing={submitForm}
       />
       <SubmitButton

@@ -5,6 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { AuthLink, EmailField, SubmitButton } from '@/components/auth/AuthControls';
 import { AuthScreen } from '@/components/auth/AuthScreen';
+import { DisplayNameField, ReferralCodeField } from '@/components/auth/ProfileFields';
 import { ProviderButtons } from '@/components/auth/ProviderButtons';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
@@ -51,12 +52,9 @@ export function SignUpScreen(): ReactElement {
           : 'Everything stays private until you invite someone.'
       }
     >
-      <FormTextField
+      <DisplayNameField
         control={control}
         name="displayName"
-        label="Display name"
-        autoComplete="name"
-        autoCapitalize="words"
         onSubmitEditing={() => setFocus('email')}
       />
       <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
@@ -70,15 +68,7 @@ export function SignUpScreen(): ReactElement {
         autoComplete="new-password"
         onSubmitEditing={submitForm}
       />
-      <FormTextField
-        control={control}
-        name="referralCode"
-        label="Referral code"
-        placeholder="Optional"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        onSubmitEditing={submitForm}
-      />
+      <ReferralCodeField control={control} name="referralCode" onSubmitEditing={submitForm} />
       <SubmitButton
         label="Create account"
         isPending={isPending}

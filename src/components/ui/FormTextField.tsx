@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
+export interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
   control: Control<Values>;
   name: FieldPath<Values>;
   /** The error for an empty field, in a form that has no schema. */
