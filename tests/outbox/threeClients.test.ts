@@ -61,7 +61,7 @@ async function runSteps(journal, clients) {
   return history;
 }
 
-async function emptyOutbox(journal, client) {
+async function drainOutbox(journal, client) {
   const { user, device } = client;
   user.isOffline = false;
   await device.recoverAndFlush();
@@ -85,7 +85,7 @@ test(
 
     const history = await runSteps(journal, clients);
 
-    for (const client of clients) await emptyOutbox(journal, client);
+    for (const client of clients) await drainOutbox(journal, client);
     for (const client of clients) await expectTotalsToMatch(model, client);
     await expectSummaryCount(journal.fixation, model.moments.size);
     // A run that misses a command is too short, or needs another seed.

@@ -44,15 +44,15 @@ export function useExport(scope: ExportScope): ExportControls {
     controllerRef.current = controller;
     const { signal } = controller;
 
-    function onProgress(progress: ExportProgress): void {
+    function reportProgress(progress: ExportProgress): void {
       if (!signal.aborted) setState({ status: 'building', partNumber, progress });
     }
 
     try {
       if (useConnectionStore.getState().isOffline) throw new AppError('unreachable');
-      onProgress(INITIAL_PROGRESS);
+      reportProgress(INITIAL_PROGRESS);
       await removeAbandonedFiles();
-      const part = await exporter.buildPart(partNumber, { signal, onProgress });
+      const part = await exporter.buildPart(partNumber, { signal, onProgress: reportProgress });
       signal.addEventListener('abort', () => void part.file.remove());
       setState({ status: 'ready', part, isSaved: false });
     } catch (error) {

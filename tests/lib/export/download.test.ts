@@ -7,7 +7,7 @@ import { createHarness } from './harness';
 
 const PHOTO = Buffer.from('photo');
 
-function neverRespond() {
+function createPendingResponse() {
   return new Promise(() => {});
 }
 
@@ -28,7 +28,7 @@ test.each([
   ['a short body', 'download-failed', async () => new Response('pho')],
   ['a long body', 'download-failed', async () => new Response('<html>Sign in to Wi-Fi</html>')],
   ['a network error', 'unreachable', () => Promise.reject(new TypeError('Failed to fetch'))],
-  ['no response', 'unreachable', neverRespond],
+  ['no response', 'unreachable', createPendingResponse],
   ['a stalled body', 'unreachable', async () => new Response(new ReadableStream())],
 ])(
   'a file that gets %s is reported as %s and the next is exported',
@@ -88,7 +88,9 @@ test('a slow download that keeps delivering does not time out', async () => {
 
 test('a file that fails after its first range leaves no truncated entry', async () => {
   const harness = createHarness({ large: randomBytes(RANGE_BYTES + 1) });
-  harness.fetchMock.mockImplementationOnce(harness.serveRange).mockImplementation(neverRespond);
+  harness.fetchMock
+    .mockImplementationOnce(harness.serveRange)
+    .mockImplementation(createPendingResponse);
   const { archive, missingFiles } = await buildWithFakeTimers(harness);
   expect(archive.paths).not.toContain(getPhotoPath('large'));
   expect(missingFiles).toMatchObject([{ id: 'large', reason: 'unreachable' }]);
@@ -97,7 +99,7 @@ test('a file that fails after its first range leaves no truncated entry', async 
 test('on a silent link every file is reported after only the first four are tried', async () => {
   const ids = Array.from({ length: 30 }, (_, index) => `photo-${index}`);
   const harness = createHarness(Object.fromEntries(ids.map((id) => [id, PHOTO])));
-  harness.fetchMock.mockImplementation(neverRespond);
+  harness.fetchMock.mockImplementation(createPendingResponse);
   const { missingFiles, isRetryable } = await buildWithFakeTimers(harness);
   expect(missingFiles.map(({ id }) => id)).toEqual(ids);
   expect(new Set(harness.fetchMock.mock.calls.map(([url]) => url)).size).toBe(4);
