@@ -38,6 +38,8 @@ export const useJournalStore = create<JournalState>()(
       name: 'journal',
       version: 1,
       storage: createPersistStorage(cacheStorage),
+      // Only a listener may confirm this, so that sign-up completes after the listeners have started.
+      partialize: (state) => ({ ...state, isSignUpIncomplete: false }),
       skipHydration: true,
     },
   ),
