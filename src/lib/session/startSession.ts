@@ -25,13 +25,14 @@ function applyLogin(login: Login | null): void {
 
 /** Restores the last login and its cache, then follows Firebase Auth. */
 export async function startSession(): Promise<void> {
-  await Promise.all(
-    [useSessionStore, useJournalStore, useRecentMomentsStore, useComposerStore].map((store) =>
-      store.persist.rehydrate(),
-    ),
-  );
+  await useSessionStore.persist.rehydrate();
   const { login } = useSessionStore.getState();
-  if (login) applyLogin(login);
+  // Caches belong to a login, so the sign-in screen does not wait for their storage to open.
+  if (login) {
+    const cacheStores = [useJournalStore, useRecentMomentsStore, useComposerStore];
+    await Promise.all(cacheStores.map((store) => store.persist.rehydrate()));
+    applyLogin(login);
+  }
   subscribeToLogin(applyLogin);
   // Otherwise this tab's next write would drop the text that another tab has stored.
   subscribeToOtherTabs((key) => {
