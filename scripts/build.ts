@@ -24,7 +24,9 @@ const TARGETS: Record<string, () => void | Promise<void>> = {
   },
   phones: () => {
     loadReleaseSettings();
-    exportProject('.', ['-p', 'android', '-p', 'ios', '--output-dir', 'dist/phones']);
+    // With source maps, Hermes leaves its debug tables out of the bytecode.
+    const outputArgs = ['--source-maps', '--output-dir', 'dist/phones'];
+    exportProject('.', ['-p', 'android', '-p', 'ios', ...outputArgs]);
   },
   functions: () => bundleFunctions('functions/src/index.ts', 'functions/dist'),
   'dev-web': async () => {
