@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { trackFirestoreChannels } from './firestoreChannels';
 
 /**
  * Chromium itself logs every refused or failed request, also one that the app handles. That includes
@@ -17,6 +18,13 @@ function collectErrors(context, errors) {
 }
 
 export const test = baseTest.extend({
+  context: async ({ context }, provide) => {
+    const terminateChannels = trackFirestoreChannels(context);
+    await provide(context);
+    await context.close();
+    await terminateChannels();
+  },
+
   /** Every test fails when the app logs an error or throws. */
   consoleErrors: [
     async ({ context }, provide) => {
@@ -30,14 +38,17 @@ export const test = baseTest.extend({
 
   /** Opens a page in a separate browser profile, as on another person's device. */
   openDevice: async ({ browser, consoleErrors }, provide) => {
-    const contexts = [];
+    const devices = [];
     await provide(async (contextOptions = {}) => {
       const context = await browser.newContext(contextOptions);
-      contexts.push(context);
+      devices.push({ context, terminateChannels: trackFirestoreChannels(context) });
       collectErrors(context, consoleErrors);
       return context.newPage();
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    for (const { context, terminateChannels } of devices) {
+      await context.close();
+      await terminateChannels();
+    }
   },
 });
 
