@@ -2,6 +2,8 @@ import {
   disableNetwork,
   enableNetwork,
   initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
   setLogLevel,
   type Firestore,
 } from 'firebase/firestore';
@@ -20,8 +22,10 @@ export function getFirebaseClient(): FirebaseClient {
     const { auth, firestoreSettings = {}, functionsLocation } = getAppConfig();
     // The SDK logs a lost connection as an error. Here it is a normal state that screens show.
     setLogLevel('silent');
+    // By default the SDK keeps every document that a long scroll has passed, up to 40 MB.
+    const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
     client = {
-      firestore: initializeFirestore(auth.app, firestoreSettings),
+      firestore: initializeFirestore(auth.app, { localCache, ...firestoreSettings }),
       functions: getFunctions(auth.app, functionsLocation),
     };
   }
