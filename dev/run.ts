@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import waitOn from 'wait-on';
 import { copyPublicDirectory } from '../scripts/copyPublicDirectory';
@@ -10,6 +11,7 @@ import { startBackend } from './backend/startBackend';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './seed/demoAccounts';
 import { seedDemoData } from './seed/seedDemoData';
 
+const DATA_DIRECTORY = '.dev-data';
 const SCHEDULER_INTERVAL_MS = 60_000;
 
 function runScheduler(): void {
@@ -22,14 +24,23 @@ async function runDevStack(addCleanup: AddCleanup): Promise<number> {
   const { lan: isOpenToLan = false } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
   await assertPortsFree(['app']);
 
+  // Runs after the emulators' export, so that an interrupted seed starts again on the next run.
+  let isSeeding = false;
+  addCleanup(() => isSeeding && rmSync(DATA_DIRECTORY, { recursive: true, force: true }));
+
   console.log('Starting the Firebase emulators');
-  await startBackend({ dataDirectory: '.dev-data', isPersistent: true, isOpenToLan }, addCleanup);
-  addCleanup(() => console.log('\nSaving the data to .dev-data'));
+  await startBackend(
+    { dataDirectory: DATA_DIRECTORY, isPersistent: true, isOpenToLan },
+    addCleanup,
+  );
+  addCleanup(() => console.log(`\nSaving the data to ${DATA_DIRECTORY}`));
 
   const context = getServerContext();
   if ((await context.auth.listUsers(1)).users.length === 0) {
     console.log('Seeding demo data');
+    isSeeding = true;
     await seedDemoData(context);
+    isSeeding = false;
   }
   runScheduler();
   const schedulerInterval = setInterval(runScheduler, SCHEDULER_INTERVAL_MS);
