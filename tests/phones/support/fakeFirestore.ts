@@ -57,6 +57,8 @@ const getDocFromServer = async (reference) => readDocument(reference);
 
 export const firestoreModule = {
   initializeFirestore: () => ({}),
+  memoryLocalCache: () => ({}),
+  memoryEagerGarbageCollector: () => ({}),
   setLogLevel: () => undefined,
   enableNetwork: async () => undefined,
   disableNetwork: async () => undefined,
