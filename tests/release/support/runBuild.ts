@@ -19,7 +19,8 @@ export async function runWithSettings(command, args, settings = {}) {
 
 /** Runs `npm run build:<target>` with source maps, and resolves to the warnings that it printed. */
 export async function runBuild(target, settings = {}) {
-  const args = ['run', `build:${target}`, '--', '--source-maps'];
+  // The phone build always passes this flag, and Expo refuses a second one.
+  const args = ['run', `build:${target}`, ...(target === 'phones' ? [] : ['--', '--source-maps'])];
   const output = await runWithSettings('npm', args, settings);
   return output.split('\n').filter((line) => /^warning/i.test(line));
 }
