@@ -21,6 +21,8 @@ import { useSessionStore } from '@/lib/stores/sessionStore';
 async function completeSignUp(profile: SignUpProfile): Promise<void> {
   await callOperation('completeSignUp', { ...profile, timeZone: getDeviceTimeZone() });
   useSessionStore.setState({ pendingSignUp: null, referralCode: '' });
+  // A listener that misses the new document would leave this screen open, so they all restart.
+  retrySync();
 }
 
 /** `isConfirmed` is true when the user has already submitted these values on the sign-up form. */
