@@ -8,6 +8,10 @@ const DEV_IMPORTS = {
   regex: '(^|/)(dev|tests)/',
   message: 'Only dev/ and tests/ import from dev/.',
 };
+const ZOD_4_IMPORTS = {
+  regex: '^zod(?!/v3$)',
+  message: "Import 'zod/v3'. Metro bundles every locale of the other entries, which adds 0.7 MB.",
+};
 const FIREBASE_IMPORTS = {
   regex: '^firebase(/|$)',
   allowTypeImports: true,
@@ -34,7 +38,7 @@ function restrictImports(files, patterns) {
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { patterns: [DEV_IMPORTS, ...patterns] },
+        { patterns: [DEV_IMPORTS, ZOD_4_IMPORTS, ...patterns] },
       ],
     },
   };

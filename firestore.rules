@@ -58,6 +58,11 @@ service cloud.firestore {
       return value is string && value.trim().size() > 0 && value.size() <= maxLength;
     }
 
+    // Equals `nameSchema`. A pattern counts code points, and `size()` would count UTF-16 units.
+    function isName(value) {
+      return value is string && value.trim().size() > 0 && value.matches('(?s).{1,60}');
+    }
+
     function isOnMomentInFixation(data) {
       return isId(data.momentId) && getData('moments', data.momentId).fixationId == data.fixationId;
     }
@@ -65,7 +70,7 @@ service cloud.firestore {
     match /users/{userId} {
       function isValidProfile(data) {
         let topics = ['moments', 'comments', 'reactions', 'chat', 'invites', 'highlights'];
-        return isText(data.displayName, 60)
+        return isName(data.displayName)
           && isOptionalId(data.avatarId)
           && isText(data.timeZone, 64)
           && data.notificationSettings.keys().toSet() == topics.toSet()
@@ -82,7 +87,7 @@ service cloud.firestore {
       allow read: if request.auth != null && request.auth.uid in resource.data.memberIds;
       allow update: if isCaller(resource.data.ownerId)
         && changesOnly(resource.data.archived ? ['archived'] : ['name', 'coverId', 'archived'])
-        && isText(request.resource.data.name, 60)
+        && isName(request.resource.data.name)
         && isOptionalId(request.resource.data.coverId)
         && request.resource.data.archived is bool;
     }

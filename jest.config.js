@@ -2,7 +2,15 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 const PHONE_SUPPORT_DIRECTORY = '<rootDir>/tests/phones/support';
 
 /** Packages that ship only ES modules or untranspiled source. */
-const ES_MODULE_PACKAGES = ['p-limit', 'p-timeout', 'yocto-queue', 'nanoid', 'thumbhash', 'jose'];
+const ES_MODULE_PACKAGES = [
+  'exifreader',
+  'p-limit',
+  'p-timeout',
+  'yocto-queue',
+  'nanoid',
+  'thumbhash',
+  'jose',
+];
 const NATIVE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -69,7 +77,10 @@ function createPhoneProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    createNodeProject('unit', '{lib,theme}'),
+    {
+      ...createNodeProject('unit', '{lib,theme}'),
+      setupFiles: ['<rootDir>/tests/support/mockLocalization.ts'],
+    },
     createPhoneProject('ios'),
     createPhoneProject('android'),
     ...['rules', 'functions', 'contracts', 'outbox', 'indexes', 'release'].map((name) =>

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { connectAuthEmulator } from 'firebase/auth';
 import { createAuth } from '@/lib/data/auth';
 import { startApp } from '@/startApp';
@@ -25,5 +26,5 @@ startApp({
   signInProviders: createLocalSignInProviders(readSetting),
   mediaStore: createLocalMediaStore(auth, getServiceUrl('media', host), keepUploadedFile),
   subscriptionService: createLocalSubscriptionService(auth, fetchFunction, readSetting),
-  pushService: createLocalPushService(fetchFunction),
+  pushService: createLocalPushService(auth, getFunctionsUrl(host), AsyncStorage),
 });

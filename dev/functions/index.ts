@@ -1,6 +1,7 @@
 import { HttpsError, onCall, onRequest } from 'firebase-functions/v2/https';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { DAY_MS } from '@/lib/domain/days';
+import { idSchema } from '@/lib/schemas/common';
 import { planSchema } from '@/lib/schemas/user';
 import { changePlan } from '../../functions/src/accounts/plans';
 import { createFunctions } from '../../functions/src/createFunctions';
@@ -15,24 +16,28 @@ export { api, triggers };
 
 const devRequestSchema = z.discriminatedUnion('action', [
   z.object({ action: z.literal('changePlan'), plan: planSchema }),
-  z.object({ action: z.literal('setPushRegistration'), isRegistered: z.boolean() }),
+  z.object({ action: z.literal('registerDevice'), deviceToken: idSchema }),
+  z.object({ action: z.literal('unregisterDevice'), deviceToken: idSchema }),
 ]);
 
 /** The server side of the billing and push stand-ins. */
 export const devServices = onCall(async ({ auth, data }) => {
   const request = devRequestSchema.safeParse(data).data;
-  if (!auth) throw new HttpsError('unauthenticated', 'devServices requires an ID token');
   if (!request) throw new HttpsError('invalid-argument', 'data does not match devRequestSchema');
+  const registrations = context.firestore.collection(REGISTRATIONS_COLLECTION);
+  if (request.action === 'unregisterDevice') {
+    await registrations.doc(request.deviceToken).delete();
+    return;
+  }
+
+  if (!auth) throw new HttpsError('unauthenticated', `${request.action} requires an ID token`);
   // The ID token of a deleted account stays valid for up to an hour, and must write nothing.
   if (!(await readDocument(context, 'users', auth.uid))) return;
 
   if (request.action === 'changePlan') {
     await changePlan(context, auth.uid, request.plan, Date.now() + SUBSCRIPTION_PERIOD_MS);
   } else {
-    const registration = context.firestore.collection(REGISTRATIONS_COLLECTION).doc(auth.uid);
-    await (request.isRegistered
-      ? registration.set({ registeredAt: new Date() })
-      : registration.delete());
+    await registrations.doc(request.deviceToken).set({ userId: auth.uid });
   }
 });
 

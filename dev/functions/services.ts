@@ -20,7 +20,8 @@ export const localServerServices: Required<ServerServices> = {
       const notifications = getFirestore().collection(NOTIFICATIONS_COLLECTION);
       await deleteDocuments(notifications.where('userId', '==', userId));
       await deleteDocuments(notifications.where('payload.senderId', '==', userId));
-      await getFirestore().collection(REGISTRATIONS_COLLECTION).doc(userId).delete();
+      const registrations = getFirestore().collection(REGISTRATIONS_COLLECTION);
+      await deleteDocuments(registrations.where('userId', '==', userId));
     },
   },
 };

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
-import { addDays, DAY_MS, getDeviceDay, getMonth } from '@/lib/domain/days';
+import { addDays, DAY_MS, getMonth } from '@/lib/domain/days';
 import { getReactionId } from '@/lib/domain/documentIds';
 import { getHighlightDueAt } from '@/lib/domain/highlights';
-import { getInstant } from '@/lib/domain/timeZones';
+import { getInstant, getLocalDay } from '@/lib/domain/timeZones';
 import { recordLastMessage } from '../../functions/src/conversations/activity';
 import type { ServerContext } from '../../functions/src/context';
 import { getReference } from '../../functions/src/database';
@@ -51,10 +51,13 @@ async function seedDemoMoment(
   const authorId = userIds[getCyclicItem(demo.authors, index)];
   const responderId = userIds[getCyclicItem(demo.authors, index + 1)];
   const emoji = responderId === authorId ? null : getCyclicItem(REACTION_CYCLE, index);
-  const day = addDays(getDeviceDay(Date.now()), -demo.latestDaysAgo - index * demo.intervalDays);
+  const day = addDays(
+    getLocalDay(Date.now(), timeZone),
+    -demo.latestDaysAgo - index * demo.intervalDays,
+  );
   const occurredAt = getInstant(`${day}T${18 + (index % 3)}:${10 + ((index * 17) % 50)}`, timeZone);
 
-  const placement = {
+  const mediaScope = {
     ownerId: authorId,
     fixationId,
     parent: { kind: 'moment', id: momentId },
@@ -63,7 +66,7 @@ async function seedDemoMoment(
     scenes.map(async (scene) =>
       seedPhoto(
         context,
-        placement,
+        mediaScope,
         await generatePicture(scene, index + demo.intervalDays, PICTURE_SIZE),
       ),
     ),
@@ -124,14 +127,14 @@ async function seedDemoFixation(
   for (const user of editors) await seedMember(context, fixation, userIds[user], 'editor');
   for (const user of demo.viewers) await seedMember(context, fixation, userIds[user], 'viewer');
   if (demo.coverScene) {
-    const placement = {
+    const mediaScope = {
       ownerId: fixation.ownerId,
       fixationId: fixation.id,
       parent: { kind: 'cover', id: fixation.id },
     } as const;
     const cover = await seedPhoto(
       context,
-      placement,
+      mediaScope,
       await generatePicture(demo.coverScene, 1, PICTURE_SIZE),
     );
     await getReference(context, 'fixations', fixation.id).update({ coverId: cover.id });
@@ -147,7 +150,7 @@ async function seedDemoFixation(
 
 async function seedDemoAccounts(context: ServerContext): Promise<DemoScope['userIds']> {
   const createdAt = Date.now() - HISTORY_DAYS * DAY_MS;
-  const nextHighlightAt = getHighlightDueAt(getMonth(getDeviceDay(createdAt)), timeZone);
+  const nextHighlightAt = getHighlightDueAt(getMonth(getLocalDay(createdAt, timeZone)), timeZone);
   const userIds: Record<string, string> = {};
   for (const [user, { email, displayName }] of Object.entries(DEMO_ACCOUNTS)) {
     const userId = await seedAccount(context, {

@@ -24,7 +24,7 @@ async function createPlaceholder(jpeg: Buffer): Promise<string> {
 /** Stores `jpeg` and its thumbnail as attached uploads, and counts their bytes. */
 export async function seedPhoto(
   context: ServerContext,
-  placement: Pick<Media, 'ownerId' | 'fixationId' | 'parent'>,
+  mediaScope: Pick<Media, 'ownerId' | 'fixationId' | 'parent'>,
   jpeg: Buffer,
 ): Promise<MediaRef> {
   const id = randomUUID();
@@ -48,7 +48,7 @@ export async function seedPhoto(
   for (const { fileId, data, size } of files) {
     await writeFile(getMediaPath(fileId), data);
     batch.create(getReference(context, 'media', fileId), {
-      ...placement,
+      ...mediaScope,
       ...size,
       kind: 'photo',
       contentType: 'image/jpeg',
@@ -59,7 +59,7 @@ export async function seedPhoto(
       createdAt: new Date(),
     });
   }
-  batch.update(getReference(context, 'users', placement.ownerId), {
+  batch.update(getReference(context, 'users', mediaScope.ownerId), {
     storageUsedBytes: FieldValue.increment(jpeg.length + thumbnail.data.length),
   });
   await batch.commit();

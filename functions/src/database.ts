@@ -126,9 +126,14 @@ export async function processDocuments(
     throw new AggregateError(errors, `callback failed for ${errors.length} documents`);
 }
 
-/** Reads ids only, because a page of large moments could exceed a function's memory. */
-export async function deleteDocuments(query: Query): Promise<void> {
+/** `isCancelled` is checked between reading each page and deleting it. */
+export async function deleteDocuments(
+  query: Query,
+  isCancelled?: () => Promise<boolean>,
+): Promise<void> {
+  // Reads ids only, because a page of large moments could exceed a function's memory.
   for await (const page of readPages(query.select())) {
+    if (await isCancelled?.()) return;
     const batch = query.firestore.batch();
     page.forEach(({ ref }) => batch.delete(ref));
     await batch.commit();
@@ -136,7 +141,7 @@ export async function deleteDocuments(query: Query): Promise<void> {
 }
 
 /** Like `Promise.all`, but waits for every task: the runtime may stop work left after a rejection. */
-export async function settleAll(tasks: Promise<unknown>[]): Promise<void> {
+export async function waitForAllTasks(tasks: Promise<unknown>[]): Promise<void> {
   const errors = (await Promise.allSettled(tasks)).flatMap((result) =>
     result.status === 'rejected' ? [result.reason] : [],
   );

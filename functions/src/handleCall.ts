@@ -4,7 +4,7 @@ import {
   type CallableRequest,
   type FunctionsErrorCode,
 } from 'firebase-functions/v2/https';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { AppError, type ErrorCode } from '@/lib/domain/errors';
 import { OPERATION_INPUTS, type OperationInput, type OperationName } from '@/lib/domain/operations';
 import { completeSignUp } from './accounts/completeSignUp';
@@ -47,13 +47,13 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
 };
 
 const requestSchema = z.object({
-  operation: z.enum(Object.keys(OPERATION_INPUTS) as OperationName[]),
+  operation: z.object(OPERATION_INPUTS).keyof(),
   input: z.unknown(),
 });
 
 function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const result = schema.safeParse(input);
-  if (!result.success) throw new AppError('invalid-input', z.prettifyError(result.error));
+  if (!result.success) throw new AppError('invalid-input', result.error.message);
   return result.data;
 }
 

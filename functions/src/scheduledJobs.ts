@@ -1,6 +1,6 @@
 import { endLapsedPlans } from './accounts/plans';
 import type { ServerContext } from './context';
-import { settleAll } from './database';
+import { waitForAllTasks } from './database';
 import { resumeStalledJobs } from './deletion/runDeletionJob';
 import { generateDueHighlights } from './highlights/highlightCards';
 import { sweepMedia } from './media/attachments';
@@ -15,5 +15,5 @@ export function runScheduledJobs(context: ServerContext, now: number): Promise<v
     sweepMedia,
     expireInvites,
   ];
-  return settleAll(jobs.map((runJob) => runJob(context, now)));
+  return waitForAllTasks(jobs.map((runJob) => runJob(context, now)));
 }

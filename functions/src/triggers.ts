@@ -13,9 +13,10 @@ import {
   notifyMoment,
   notifyReaction,
 } from './conversations/notifyActivity';
-import { settleAll } from './database';
+import { waitForAllTasks } from './database';
 import { deleteMomentResponses } from './deletion/deleteContent';
 import { runDeletionJob } from './deletion/runDeletionJob';
+import { hasDeletionJob } from './deletion/startDeletion';
 import { refreshHighlights, rescheduleHighlight } from './highlights/highlightCards';
 import { syncAttachedMedia } from './media/attachments';
 import { reconcileMoment } from './summaries/reconcileMoment';
@@ -50,11 +51,30 @@ function createTrigger<Name extends CollectionName>(
     const latest = after ?? before;
     if (latest) {
       const tasks = startTasks(context, { before, after, latest });
-      await settleAll(tasks.filter((task) => task !== false));
+      await waitForAllTasks(tasks.filter((task) => task !== false));
     } else if (change.before.exists && !change.after.exists) {
       await handleMalformedDeletion?.(context, change.before);
     }
   };
+}
+
+async function syncTotalsAndFiles(
+  context: ServerContext,
+  { before, after, latest }: DocumentChange<Moment>,
+): Promise<void> {
+  const { id, fixationId, authorId } = latest;
+  // A job does this work in sequence. Thousands of triggers would contend for the same documents.
+  const isHandledByJob =
+    !after &&
+    ((await hasDeletionJob(context, { kind: 'fixation', fixationId })) ||
+      (await hasDeletionJob(context, { kind: 'account', userId: authorId })));
+  if (isHandledByJob) return;
+
+  const previousFileIds = before?.mediaIds.flatMap(listFileIds) ?? [];
+  await waitForAllTasks([
+    reconcileMoment(context, id, latest),
+    syncAttachedMedia(context, { kind: 'moment', id }, authorId, previousFileIds),
+  ]);
 }
 
 function startMomentTasks(
@@ -63,10 +83,8 @@ function startMomentTasks(
 ): OptionalTask[] {
   // Rules require a new revision for every edit, so this is a reaction or comment count update.
   if (before?.revision === after?.revision) return [];
-  const previousFileIds = before?.mediaIds.flatMap(listFileIds) ?? [];
   return [
-    reconcileMoment(context, latest.id, latest),
-    syncAttachedMedia(context, { kind: 'moment', id: latest.id }, latest.authorId, previousFileIds),
+    syncTotalsAndFiles(context, { before, after, latest }),
     refreshHighlights(context, latest.authorId, [latest.day, before?.day ?? latest.day]),
     !before && notifyMoment(context, latest),
     !after && deleteMomentResponses(context, latest.id),
@@ -75,7 +93,7 @@ function startMomentTasks(
 
 /** Rules cannot check list items, so an edit can leave a moment with files and responses malformed. */
 function cleanUpMalformedMoment(context: ServerContext, deleted: DocumentSnapshot): Promise<void> {
-  return settleAll([
+  return waitForAllTasks([
     syncAttachedMedia(context, { kind: 'moment', id: deleted.id }, deleted.get('authorId'), []),
     deleteMomentResponses(context, deleted.id),
   ]);

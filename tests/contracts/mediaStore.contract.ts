@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { createCaller } from '../../dev/seed/builders';
+import { buildMomentDocument, createCaller } from '../../dev/seed/builders';
 import { reserveMedia } from '../../functions/src/media/reserveMedia';
 import { leaveFixation } from '../../functions/src/members/manageMembers';
 import { buildFile, reserveFile } from '../functions/support/mediaFiles';
@@ -46,6 +46,12 @@ export function describeMediaStoreContract(adapterName, adapter) {
 
     const expectNotStored = (id) =>
       expect(uploaderStore.getUrl(id)).rejects.toMatchObject(NO_ACCESS);
+
+    async function attachToMoment(id) {
+      const { parent } = await readData(`media/${id}`);
+      const moment = buildMomentDocument(fixation, { authorId: uploader.id, values: {} });
+      await server.firestore.doc(`moments/${parent.id}`).create({ ...moment, mediaIds: [id] });
+    }
 
     async function uploadAvatar() {
       const file = buildFile({ bytes: CONTENT.length });
@@ -125,8 +131,16 @@ export function describeMediaStoreContract(adapterName, adapter) {
       });
     });
 
+    test('getUrl refuses a member a file whose moment is not saved yet', async () => {
+      await uploadContent(uploaderStore, fileId);
+      await expect(memberStore.getUrl(fileId)).rejects.toMatchObject(NO_ACCESS);
+    });
+
     describe('getUrl', () => {
-      beforeEach(() => uploadContent(uploaderStore, fileId));
+      beforeEach(async () => {
+        await uploadContent(uploaderStore, fileId);
+        await attachToMoment(fileId);
+      });
 
       test('gives a member a URL that needs no headers', () => expectContent(memberStore, fileId));
 
@@ -185,7 +199,7 @@ export function describeMediaStoreContract(adapterName, adapter) {
       });
 
       test('on the server ends URLs that were already issued, and can be repeated', async () => {
-        const url = await memberStore.getUrl(fileId);
+        const url = await uploaderStore.getUrl(fileId);
         await serverStore.remove(fileId);
         await serverStore.remove(fileId);
         expect((await fetch(url)).ok).toBe(false);

@@ -14,27 +14,30 @@ function buildPayload(senderId = null) {
 
 /**
  * What every PushService must do. The adapter supplies:
- * - `createService(account)`: the app's half, on one device, for `{ email, password }`
+ * - `createDevice()`: the state of one device that outlasts a restart of the app
+ * - `createService(account, device)`: the app's half for `{ email, password }`, or signed out for null
  * - `serverService`: the half that the functions receive
  * - `countDevices(userId)`: how many devices are registered for that user
  * - `listPayloads(userId)`: the payloads that the service holds as sent to that user
  */
 export function describePushServiceContract(adapterName, adapter) {
-  const { createService, serverService, countDevices, listPayloads } = adapter;
+  const { createDevice, createService, serverService, countDevices, listPayloads } = adapter;
 
   describe(`${adapterName} as a PushService`, () => {
     let account;
+    let device;
     let service;
 
     async function createRegisteredAccount() {
       const otherAccount = await createAccount();
-      await (await createService(otherAccount)).register();
+      await (await createService(otherAccount, createDevice())).register();
       return otherAccount;
     }
 
     beforeEach(async () => {
       account = await createAccount();
-      service = await createService(account);
+      device = createDevice();
+      service = await createService(account, device);
     });
 
     test('registers a device once, however often it is asked to', async () => {
@@ -43,9 +46,19 @@ export function describePushServiceContract(adapterName, adapter) {
       expect(await countDevices(account.id)).toBe(1);
     });
 
-    test('undoes a registration', async () => {
-      const unregister = await service.register();
-      await unregister();
+    test('unregisters a device that has restarted signed out', async () => {
+      await service.register();
+      await (await createService(null, device)).unregister();
+      expect(await countDevices(account.id)).toBe(0);
+    });
+
+    test('resolves when asked to unregister a device that has no registration', async () => {
+      await expect(service.unregister()).resolves.toBeUndefined();
+    });
+
+    test("replaces another user's registration of the same device", async () => {
+      await service.register();
+      await (await createService(await createAccount(), device)).register();
       expect(await countDevices(account.id)).toBe(0);
     });
 

@@ -10,7 +10,8 @@ import { createLocalMediaStore } from '../../dev/stand-ins/localMediaStore';
 import { createLocalPushService } from '../../dev/stand-ins/localPushService';
 import { createLocalSubscriptionService } from '../../dev/stand-ins/localSubscriptionService';
 import { closeClients, createClientAuth } from '../functions/support/clients';
-import { queryData, readData } from '../support/testData';
+import { createMemoryDisk } from '../lib/outbox/support/memoryDisk';
+import { queryData } from '../support/testData';
 import { describeMediaStoreContract } from './mediaStore.contract';
 import { describePushServiceContract } from './pushService.contract';
 import { describeSubscriptionServiceContract } from './subscriptionService.contract';
@@ -43,13 +44,12 @@ describeSubscriptionServiceContract('localSubscriptionService', {
 });
 
 describePushServiceContract('localPushService', {
-  createService: async (account) => {
-    const auth = await createClientAuth(account);
-    return createLocalPushService(createAuthorizedFetch(auth, getFunctionsUrl()));
-  },
+  createDevice: () => createMemoryDisk().storage,
+  createService: async (account, device) =>
+    createLocalPushService(await createClientAuth(account), getFunctionsUrl(), device),
   serverService: localServerServices.pushService,
   countDevices: async (userId) =>
-    (await readData(`${REGISTRATIONS_COLLECTION}/${userId}`)) ? 1 : 0,
+    (await queryData(REGISTRATIONS_COLLECTION, 'userId', userId)).length,
   listPayloads: async (userId) =>
     (await queryData(NOTIFICATIONS_COLLECTION, 'userId', userId)).map(({ payload }) => payload),
 });

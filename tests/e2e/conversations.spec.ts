@@ -82,7 +82,7 @@ test('older messages load without moving the visible ones', async ({ page, owner
   await signIn(page, owner, `/fixations/${fixation.id}/chat`);
   await expect(getText(page, 'Message 0')).toBeInViewport();
 
-  // Holds back the request for the second page until the list rests at its top.
+  // Delays the request for the second page until the list is scrolled to the top.
   const heldRoutes = [];
   await page.route(/Listen\/channel/, (route) =>
     route.request().method() === 'POST' ? heldRoutes.push(route) : route.continue(),

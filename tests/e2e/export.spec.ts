@@ -61,7 +61,7 @@ async function addConversation({ fixation: { id: fixationId }, momentId }, userI
 }
 
 /** The stored documents as JSON holds them, without the fields that are derived from others. */
-async function readStored(collectionName, fixationId) {
+async function readStoredDocuments(collectionName, fixationId) {
   const derivedFields = ['searchTerms', 'reactionCounts', 'commentCount'];
   const documents = await queryData(collectionName, 'fixationId', fixationId);
   const convertValue = (key, value) =>
@@ -104,13 +104,15 @@ test("a viewer's export, read back, equals what is stored", async ({ page }) => 
   const archive = await downloadExport(page);
 
   const exported = archive.readJson('x/journal.json');
-  const [storedMoment] = await readStored('moments', fixation.id);
+  const [storedMoment] = await readStoredDocuments('moments', fixation.id);
   expect(exported.fixation).toMatchObject({ name: '../x', coverId: cover.id, logTypes });
   expect(exported.people.map(({ displayName }) => displayName)).toEqual(['Ada', 'Ben']);
   expect(exported.moments).toMatchObject([storedMoment]);
-  expect(exported.moments[0].reactions).toEqual(await readStored('reactions', fixation.id));
-  expect(exported.moments[0].comments).toEqual(await readStored('comments', fixation.id));
-  expect(exported.messages).toEqual(await readStored('messages', fixation.id));
+  expect(exported.moments[0].reactions).toEqual(
+    await readStoredDocuments('reactions', fixation.id),
+  );
+  expect(exported.moments[0].comments).toEqual(await readStoredDocuments('comments', fixation.id));
+  expect(exported.messages).toEqual(await readStoredDocuments('messages', fixation.id));
   expect(exported.media.map(({ id }) => id)).toEqual([cover.id, photo.id, chatImage.id]);
   for (const file of exported.media)
     expect(archive.readBytes(`x/${file.path}`)).toEqual(await readFile(getMediaPath(file.id)));

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@/lib/domain/days';
 import { COLLECTION_SCHEMAS } from '@/lib/schemas/collections';
+import { runDeletionJob } from '../../functions/src/deletion/runDeletionJob';
 import { generateDueHighlights } from '../../functions/src/highlights/highlightCards';
 import { runScheduledJobs } from '../../functions/src/scheduledJobs';
 import {
@@ -196,6 +197,17 @@ describe('nothing of the user is left', () => {
     await runTriggers();
 
     await expectAccountRemoved();
+  });
+
+  test('except files, while the media store is unavailable', async () => {
+    await runTriggers();
+    await deleteAccount();
+    jest.spyOn(server.mediaStore, 'remove').mockRejectedValue(new Error('unavailable'));
+
+    await expect(runDeletionJob(server, `account_${user.id}`)).rejects.toThrow();
+
+    for (const collectionName of ['formerMembers', 'highlights', 'notices'])
+      expect((await listIds(collectionName)).join()).not.toContain(user.id);
   });
 
   test('after the scheduler resumes an interrupted deletion', async () => {

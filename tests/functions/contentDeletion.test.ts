@@ -22,7 +22,12 @@ import {
   runTriggers,
   server,
 } from './support/isolatedServer';
-import { listPhotoFileIds, listStoredFileIds, PHOTO_BYTES } from './support/mediaFiles';
+import {
+  listPhotoFileIds,
+  listStoredFileIds,
+  PHOTO_BYTES,
+  uploadPhoto,
+} from './support/mediaFiles';
 import { findDocumentsContaining } from './support/projects';
 
 let owner;
@@ -140,5 +145,22 @@ describe('content in a fixation that the user has left', () => {
     await runScheduledJobs(server, Date.now() + DAY_MS);
 
     expect(await listIds('moments')).toContain(newMomentId);
+  });
+
+  test('uploaded after rejoining is not removed by a job that is still running', async () => {
+    await runTriggers();
+    await callInFixation('removeRetainedContent');
+    let newPhoto;
+    const runTransaction = server.firestore.runTransaction.bind(server.firestore);
+    // The job's first transaction comes before it lists the files.
+    jest.spyOn(server.firestore, 'runTransaction').mockImplementationOnce(async (...args) => {
+      await addMember(fixation, editor);
+      newPhoto = await uploadPhoto(server, editor, fixation.id, { kind: 'moment', id: 'draft' });
+      return runTransaction(...args);
+    });
+
+    await runTriggers();
+
+    expect(listStoredFileIds()).toEqual(expect.arrayContaining(listPhotoFileIds(newPhoto)));
   });
 });

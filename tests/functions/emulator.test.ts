@@ -64,7 +64,7 @@ function sendOwnerMessage() {
 
 function registerOwnerDevice() {
   const callDevServices = httpsCallable(ownerClient.functions, 'devServices');
-  return callDevServices({ action: 'setPushRegistration', isRegistered: true });
+  return callDevServices({ action: 'registerDevice', deviceToken: 'owner-device' });
 }
 
 async function listNotifiedTopics(account) {

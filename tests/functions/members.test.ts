@@ -104,6 +104,7 @@ describe('an invite', () => {
     ['revoked', () => callOperation(owner, 'revokeInvite', invite)],
     ['past expiresAt', () => updateData(`invites/${invite.token}`, { expiresAt: new Date() })],
     ['for a fixation that is being deleted', () => deleteFixation(fixation)],
+    ['for an archived fixation', () => updateData(`fixations/${fixation.id}`, { archived: true })],
   ])('is invalid once it is %s', async (_state, invalidateInvite) => {
     await invalidateInvite();
     await expectNoWrites(async () => {

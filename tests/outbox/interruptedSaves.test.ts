@@ -201,16 +201,16 @@ test(
 );
 
 test(
-  'a retry succeeds when the earlier attempt lands between its read and its commit',
+  'a retry succeeds when the earlier attempt commits between its read and its commit',
   withJournal(async (journal) => {
     const { device, fixation } = journal;
     await saveWithFault(journal, 'connection lost', 'writeMoment');
     const [draft] = listVisibleDrafts(device.outbox);
     const { writeMoment } = createOutboxBackend(device.client);
-    const landEarlierAttempt = () => writeMoment(draft, async () => true);
+    const commitEarlierAttempt = () => writeMoment(draft, async () => true);
 
     // The callback runs after the transaction's read.
-    await expect(writeMoment(draft, landEarlierAttempt)).resolves.toBe(true);
+    await expect(writeMoment(draft, commitEarlierAttempt)).resolves.toBe(true);
 
     expect(await listMoments(fixation)).toMatchObject([{ editedAt: null }]);
   }),

@@ -148,11 +148,14 @@ test.each(emojiSchema.options)('the reaction %s is allowed', async (emoji) => {
 
 describe('the limit in the rules equals LIMITS', () => {
   const buildText = (length) => 'é'.repeat(length);
+  const buildEmojiText = (length) => '🌳'.repeat(length);
   const buildList = (length) => Array.from({ length }, (_, index) => `item-${index}`);
 
   test.each([
     ['users', 'displayName', LIMITS.nameLength, buildText, tryUpdate],
     ['fixations', 'name', LIMITS.nameLength, buildText, tryUpdate],
+    ['users', 'displayName', LIMITS.nameLength, buildEmojiText, tryUpdate],
+    ['fixations', 'name', LIMITS.nameLength, buildEmojiText, tryUpdate],
     ['comments', 'text', LIMITS.commentLength, buildText, tryCreate],
     ['messages', 'text', LIMITS.messageLength, buildText, tryCreate],
     ['moments', 'tags', LIMITS.tagsPerMoment, buildList, tryCreate],

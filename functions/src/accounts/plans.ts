@@ -55,7 +55,7 @@ export function changePlan(
   });
 }
 
-/** Lifts the block for each limit that the user is back under. */
+/** Removes from `exceededLimits` each limit that usage no longer exceeds. */
 export function refreshExceededLimits(serverContext: ServerContext, userId: string): Promise<void> {
   return runTransaction(serverContext, async (context) => {
     const user = await readDocument(context, 'users', userId);

@@ -1,4 +1,5 @@
 import type { CollectionName } from '@/lib/schemas/collections';
+import type { DeletionTarget } from '@/lib/schemas/job';
 import type { ServerContext } from '../context';
 import {
   buildQuery,
@@ -7,9 +8,11 @@ import {
   processDocuments,
   readDocument,
   readPages,
+  waitForAllTasks,
 } from '../database';
 import { attachOrRemoveFile } from '../media/attachments';
 import { reconcileMoment } from '../summaries/reconcileMoment';
+import { hasDeletionJob } from './startDeletion';
 
 /** Longer than one invocation can run, so the scheduler does not race the job's trigger. */
 const STALL_THRESHOLD_MS = 10 * 60_000;
@@ -20,31 +23,33 @@ async function deleteFromCollections(
   context: ServerContext,
   collectionNames: CollectionName[],
   filters: Record<string, string>,
+  isCancelled?: () => Promise<boolean>,
 ): Promise<void> {
   for (const collectionName of collectionNames) {
-    await deleteDocuments(buildQuery(context, collectionName, filters));
+    await deleteDocuments(buildQuery(context, collectionName, filters), isCancelled);
   }
 }
 
-/** Deletes what matches `scope`: everything in a fixation, by a user, or by a user in a fixation. */
-async function deleteContentInScope(
-  context: ServerContext,
-  scope: { fixationId: string; userId?: string } | { fixationId?: string; userId: string },
-): Promise<void> {
+/** Deletes everything in a fixation, by a user, or by a user in a fixation. */
+async function deleteTargetContent(context: ServerContext, target: DeletionTarget): Promise<void> {
   const createFilters = (fixationField: string, userField: string): Record<string, string> => ({
-    ...(scope.fixationId !== undefined && { [fixationField]: scope.fixationId }),
-    ...(scope.userId !== undefined && { [userField]: scope.userId }),
+    ...('fixationId' in target && { [fixationField]: target.fixationId }),
+    ...('userId' in target && { [userField]: target.userId }),
   });
+  // Rejoining a fixation cancels the job, and what the member writes after that must stay.
+  const isCancelled = async (): Promise<boolean> => !(await hasDeletionJob(context, target));
 
   await deleteFromCollections(
     context,
     ['moments', 'comments', 'messages'],
     createFilters('fixationId', 'authorId'),
+    isCancelled,
   );
   await deleteFromCollections(
     context,
     ['reactions', 'reviews'],
     createFilters('fixationId', 'userId'),
+    isCancelled,
   );
 
   const records = buildQuery(
@@ -54,7 +59,10 @@ async function deleteContentInScope(
   );
   await processDocuments(records, (momentId) => reconcileMoment(context, momentId), SEQUENTIAL);
   const files = buildQuery(context, 'media', createFilters('fixationId', 'ownerId'));
-  await processDocuments(files, (fileId) => attachOrRemoveFile(context, fileId), SEQUENTIAL);
+  const removeUnattachedFile = async (fileId: string): Promise<void> => {
+    if (!(await isCancelled())) await attachOrRemoveFile(context, fileId);
+  };
+  await processDocuments(files, removeUnattachedFile, SEQUENTIAL);
 }
 
 async function clearReferences(
@@ -72,16 +80,14 @@ async function deleteFixationData(context: ServerContext, fixationId: string): P
   await deleteFromCollections(context, ['invites', 'memberships', 'formerMembers', 'notices'], {
     fixationId,
   });
-  await deleteContentInScope(context, { fixationId });
+  await deleteTargetContent(context, { kind: 'fixation', fixationId });
   await deleteFromCollections(context, ['fixationSummaries', 'tagSummaries'], { fixationId });
 }
 
 async function deleteAccountData(context: ServerContext, userId: string): Promise<void> {
-  // Unlike `deleteUser`, `deleteUsers` succeeds when the login is already gone.
-  const { errors } = await context.auth.deleteUsers([userId]);
-  if (errors[0])
-    throw new Error(`deleteUsers failed for userId ${userId}: ${errors[0].error.message}`);
-  await deleteContentInScope(context, { userId });
+  await context.auth.deleteUser(userId).catch((error: { code?: string }) => {
+    if (error.code !== 'auth/user-not-found') throw error;
+  });
   await deleteFromCollections(
     context,
     ['memberships', 'formerMembers', 'highlights', 'userSummaries', 'notices'],
@@ -91,7 +97,11 @@ async function deleteAccountData(context: ServerContext, userId: string): Promis
   await deleteFromCollections(context, ['invites'], { createdBy: userId });
   await clearReferences(context, 'users', 'referredBy', userId);
   await clearReferences(context, 'fixations', 'lastMessageAuthorId', userId);
-  await context.pushService?.removeUserData(userId);
+  // Last, and independent of each other, because an adapter's outage must not delay the rest.
+  await waitForAllTasks([
+    context.pushService?.removeUserData(userId) ?? Promise.resolve(),
+    deleteTargetContent(context, { kind: 'account', userId }),
+  ]);
 }
 
 /** Every step is idempotent, so an interrupted job resumes by running again from the start. */
@@ -100,7 +110,7 @@ export async function runDeletionJob(context: ServerContext, jobId: string): Pro
   if (!target) return;
   if (target.kind === 'fixation') await deleteFixationData(context, target.fixationId);
   if (target.kind === 'account') await deleteAccountData(context, target.userId);
-  if (target.kind === 'retained-content') await deleteContentInScope(context, target);
+  if (target.kind === 'retained-content') await deleteTargetContent(context, target);
   await getReference(context, 'jobs', jobId).delete();
 }
 

@@ -3,6 +3,7 @@ import { addMonths, getMonth } from '@/lib/domain/days';
 import { getHighlightId } from '@/lib/domain/documentIds';
 import { buildHighlight, getHighlightDueAt, getHighlightMonth } from '@/lib/domain/highlights';
 import { routes } from '@/lib/domain/routes';
+import { momentSchema } from '@/lib/schemas/moment';
 import type { User } from '@/lib/schemas/user';
 import type { ServerContext } from '../context';
 import {
@@ -17,6 +18,8 @@ import {
 import { logNotificationFailure, sendNotification } from '../notifications/sendNotification';
 
 const USER_CONCURRENCY = 10;
+/** Omits `searchTerms`, which is most of a typical moment's size. */
+const MOMENT_FIELDS = Object.keys(momentSchema.shape);
 
 /** Writes the card for `month`, or deletes it if the month has no logs. Returns whether it exists. */
 async function writeHighlight(
@@ -25,7 +28,10 @@ async function writeHighlight(
   month: string,
 ): Promise<boolean> {
   const moments = await readDocuments(context, 'moments', { authorId: user.id }, (query) =>
-    query.where('day', '>=', `${month}-01`).where('day', '<=', `${month}-31`),
+    query
+      .where('day', '>=', `${month}-01`)
+      .where('day', '<=', `${month}-31`)
+      .select(...MOMENT_FIELDS),
   );
   const fixationIds = [...new Set(moments.map(({ fixationId }) => fixationId))];
   const fixations = await Promise.all(
@@ -93,7 +99,7 @@ export function generateDueHighlights(context: ServerContext, now: number): Prom
   );
 }
 
-/** Updates the cards that cover `days`, after a moment on one of them arrived, changed or left. */
+/** Updates the cards that cover `days`, after a moment on one was created, updated or deleted. */
 export async function refreshHighlights(
   serverContext: ServerContext,
   userId: string,

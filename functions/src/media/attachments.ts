@@ -10,7 +10,7 @@ import {
   readDocuments,
   readSnapshot,
   runTransaction,
-  settleAll,
+  waitForAllTasks,
 } from '../database';
 import { removeFile } from './removeFile';
 
@@ -25,7 +25,7 @@ const PARENT_FIELDS = {
 } as const;
 
 /** Reads the parent without its schema, so that a malformed parent does not lose its files. */
-async function isReferencedByParent(context: ServerContext, media: Media): Promise<boolean> {
+export async function isReferencedByParent(context: ServerContext, media: Media): Promise<boolean> {
   const { collectionName, field } = PARENT_FIELDS[media.parent.kind];
   const parent = (await readSnapshot(context, collectionName, media.parent.id)).data();
   if (!parent) return false;
@@ -86,7 +86,7 @@ export function sweepMedia(context: ServerContext, now: number): Promise<void> {
     ),
     buildQuery(context, 'media', { status: 'failed' }),
   ];
-  return settleAll(
+  return waitForAllTasks(
     queries.map((query) =>
       processDocuments(query, (id) => attachOrRemoveFile(context, id), SWEEP_CONCURRENCY),
     ),

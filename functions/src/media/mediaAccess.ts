@@ -2,6 +2,7 @@ import type { Media } from '@/lib/schemas/media';
 import { assertAccess, requireMember, requireUser } from '../access';
 import type { Caller, ServerContext } from '../context';
 import { readDocument, readDocuments } from '../database';
+import { isReferencedByParent } from './attachments';
 
 /** A MediaStore adapter's server calls this before it issues a URL for `fileId`. */
 export async function requireReadableMedia(
@@ -16,6 +17,8 @@ export async function requireReadableMedia(
   assertAccess(media && media.status !== 'failed');
   if (media.ownerId === user.id) return media;
 
+  // A draft's files are private. `status` lags behind the parent until its trigger has run.
+  assertAccess(media.status === 'ready' || (await isReferencedByParent(context, media)));
   if (media.fixationId === null) {
     const fixations = await readDocuments(context, 'fixations', {}, (query) =>
       query.where('memberIds', 'array-contains', user.id),

@@ -29,7 +29,8 @@ async function inspectInvite(
   if (!invite || !fixation) return { outcome: 'invalid' };
   if (fixation.memberIds.includes(guest.id))
     return { outcome: 'already-member', fixationId: fixation.id };
-  if (invite.status !== 'open' || invite.expiresAt <= Date.now()) return { outcome: 'invalid' };
+  const isOpen = invite.status === 'open' && invite.expiresAt > Date.now();
+  if (!isOpen || fixation.archived) return { outcome: 'invalid' };
   const owner = await readDocument(context, 'users', fixation.ownerId);
   return owner ? { outcome: 'open', invite, fixation, owner } : { outcome: 'invalid' };
 }

@@ -5,7 +5,7 @@ import { DAY_MS } from '@/lib/domain/days';
 import { getMembershipId } from '@/lib/domain/documentIds';
 import type { PushPayload } from '@/lib/services/PushService';
 import type { ServerContext } from '../context';
-import { getReference, readDocument, runTransaction, settleAll } from '../database';
+import { getReference, readDocument, runTransaction, waitForAllTasks } from '../database';
 
 const RECIPIENT_CONCURRENCY = 20;
 /** Longer than the 24 hours for which a trigger is retried. A TTL policy then deletes the record. */
@@ -61,7 +61,7 @@ export async function sendNotification(
   };
 
   const limit = pLimit(RECIPIENT_CONCURRENCY);
-  await settleAll(recipientIds.map((userId) => limit(notifyRecipient, userId)));
+  await waitForAllTasks(recipientIds.map((userId) => limit(notifyRecipient, userId)));
 }
 
 /** For a caller that has already committed its result, which the app shows without the push. */

@@ -42,7 +42,7 @@ function DayMoments({
   // The live counts are part of the key, so the list reloads when a moment is added or deleted.
   const scan = useMomentScan(
     [day, fixationIds, activeSummaries.map(({ dayCounts }) => dayCounts[day])],
-    (position) => advanceScan(position ?? createDayScan(fixationIds, [day]), DAY_PAGE_SIZE),
+    (cursor) => advanceScan(cursor ?? createDayScan(fixationIds, [day]), DAY_PAGE_SIZE),
   );
   const moments = deduplicateById([...unsentMoments, ...(scan.items ?? [])]);
   return (

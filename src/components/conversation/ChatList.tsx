@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useListProps } from '@/components/ui/useListProps';
 import type { ChatListComponent } from './ChatList.types';
 
-/** Opens at the newest message, follows new ones from there, and holds still as older ones load. */
+/** Opens at the newest message, follows new ones, and keeps its position as older ones load. */
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.2,

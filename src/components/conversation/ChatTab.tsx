@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { Column } from '@/components/ui/Column';
+import { ScrollArea } from '@/components/ui/ScrollArea';
 import { StaleListBanner } from '@/components/ui/StaleListBanner';
 import { EmptyState, PendingState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { createMessagesSource } from '@/lib/data/conversations';
-import { getDeviceDay } from '@/lib/domain/days';
+import { getDeviceDay } from '@/lib/device/deviceTime';
 import { formatRelativeDay } from '@/lib/domain/formatting';
 import type { FixationAccess } from '@/lib/domain/permissions';
 import { hasUnreadMessages } from '@/lib/domain/unread';
@@ -29,14 +30,18 @@ export function ChatTab(access: FixationAccess): ReactElement {
   );
 
   if (posts.length === 0) {
-    return messages.items ? (
-      <EmptyState
-        icon={MessageCircleIcon}
-        title="No messages yet"
-        message="Only the people in this fixation can read this chat."
-      />
-    ) : (
-      <PendingState {...messages} />
+    return (
+      <ScrollArea>
+        {messages.items ? (
+          <EmptyState
+            icon={MessageCircleIcon}
+            title="No messages yet"
+            message="Only the people in this fixation can read this chat."
+          />
+        ) : (
+          <PendingState {...messages} />
+        )}
+      </ScrollArea>
     );
   }
 

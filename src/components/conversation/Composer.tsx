@@ -10,8 +10,9 @@ import { describeErrorCode } from '@/lib/domain/errors';
 import { useAction } from '@/lib/hooks/useAction';
 import { usePhotoPicker } from '@/lib/hooks/useMediaPicker';
 import { useOutbox } from '@/lib/hooks/useOutbox';
+import { useUserId } from '@/lib/hooks/useUserId';
 import { LIMITS } from '@/lib/schemas/limits';
-import { useComposerStore } from '@/lib/stores/composerStore';
+import { getComposerText, setComposerText, useComposerStore } from '@/lib/stores/composerStore';
 import { useConnectionStore } from '@/lib/stores/connectionStore';
 import { ImagePlusIcon, SendIcon, XIcon } from '@/theme/icons';
 
@@ -29,12 +30,14 @@ const COMMENT_SETTINGS = {
 /** Safari marks the Enter that confirms composed text with this code, and not with `isComposing`. */
 const IME_KEY_CODE = 229;
 
-/** In a browser, Enter sends, unless Shift is held or an input method is composing. */
+/** In a desktop browser, Enter sends, unless Shift is held or an input method is composing. */
 function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
   const { key, shiftKey, isComposing, keyCode } = nativeEvent as Partial<KeyboardEvent>;
   return (
     Platform.OS === 'web' &&
     key === 'Enter' &&
+    // A touch keyboard has no Shift+Enter for a new line.
+    !window.matchMedia('(pointer: coarse)').matches &&
     !shiftKey &&
     !isComposing &&
     keyCode !== IME_KEY_CODE
@@ -50,16 +53,17 @@ interface ComposerProps {
 export function Composer({ fixationId, momentId }: ComposerProps): ReactElement {
   const { label, maxLength, errorCode } = momentId === null ? MESSAGE_SETTINGS : COMMENT_SETTINGS;
   const threadId = momentId ?? fixationId;
+  const userId = useUserId();
   const outbox = useOutbox();
   const isOffline = useConnectionStore((state) => state.isOffline);
-  const text = useComposerStore((state) => state[threadId] ?? '');
+  const text = useComposerStore((state) => state[userId]?.[threadId] ?? '');
   const [image, setImage] = useState<PreparedMedia | null>(null);
   const picker = usePhotoPicker(setImage);
 
   const send = useAction(async () => {
     await outbox.submitPost({ fixationId, momentId, text: text.trim() }, image);
     // Keeps whatever was typed while the post was being written to disk.
-    useComposerStore.setState((state) => ({ [threadId]: state[threadId]?.replace(text, '') }));
+    setComposerText(userId, threadId, getComposerText(userId, threadId).replace(text, ''));
     setImage(null);
   });
 
@@ -113,7 +117,7 @@ export function Composer({ fixationId, momentId }: ComposerProps): ReactElement 
           placeholder={label}
           className="max-h-32 flex-1"
           value={text}
-          onChangeText={(newText) => useComposerStore.setState({ [threadId]: newText })}
+          onChangeText={(newText) => setComposerText(userId, threadId, newText)}
           onKeyPress={handleKeyPress}
         />
         <IconButton

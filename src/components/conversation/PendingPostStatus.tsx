@@ -7,12 +7,23 @@ import { describeErrorCode } from '@/lib/domain/errors';
 import { useAction } from '@/lib/hooks/useAction';
 import { useOutbox, useSendState } from '@/lib/hooks/useOutbox';
 import type { PendingPost } from '@/lib/schemas/pendingPost';
+import { requestConfirmation } from '@/lib/stores/confirmationStore';
 
 export function PendingPostStatus({ post }: { post: PendingPost }): ReactElement | null {
   const outbox = useOutbox();
   const sendState = useSendState(post.id);
   const retry = useAction(() => outbox.sendPost(post));
-  const discard = useAction(() => outbox.discardPost(post), { worksOffline: true });
+  const discard = useAction(
+    async () => {
+      const isConfirmed = await requestConfirmation({
+        title: `Discard this ${post.momentId === null ? 'message' : 'comment'}?`,
+        message: 'It has not been sent, and it is removed from this device for good.',
+        confirmLabel: 'Discard',
+      });
+      if (isConfirmed) await outbox.discardPost(post);
+    },
+    { worksOffline: true },
+  );
 
   if (sendState?.status === 'sending') {
     return post.imageId === null ? null : (

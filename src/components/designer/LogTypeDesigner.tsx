@@ -35,9 +35,10 @@ export function LogTypeDesigner({
   const [expandedId, setExpandedId] = useState<string | null>(null);
   const listRef = useRef<FlatList<LogType>>(null);
   useRevealFocusedInput(listRef);
-  // The list's default gesture would also take the sideways swipe that goes back on iOS.
+  // The list's default gesture would also take the sideways swipe that goes back on iOS. Without
+  // a vertical threshold, it would cancel any tap during which the finger moves.
   const panGesture = useMemo(
-    () => Gesture.Pan().activeOffsetX([-20, 20]).activeOffsetY([0, 0]),
+    () => Gesture.Pan().activeOffsetX([-20, 20]).activeOffsetY([-10, 10]),
     [],
   );
   const activeLogTypes = logTypes.filter(({ removed }) => !removed);

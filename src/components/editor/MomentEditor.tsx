@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/ui/Screen';
-import { ErrorState, LoadingState } from '@/components/ui/States';
+import { PendingState } from '@/components/ui/States';
 import { AppError } from '@/lib/domain/errors';
 import type { EditorSession } from '@/lib/outbox/editorSession';
 import type { Fixation } from '@/lib/schemas/fixation';
@@ -24,13 +24,18 @@ export function MomentEditor({
   fixation,
   openSession,
 }: MomentEditorProps): ReactElement {
-  const [session, setSession] = useState<EditorSession | null>();
+  const [session, setSession] = useState<EditorSession | null>(null);
+  const [error, setError] = useState<unknown>(null);
   const [attempt, setAttempt] = useState(0);
 
   const startSession = useEffectEvent(openSession);
   useEffect(() => {
     const openedSession = lastSessionClosed.then(() => startSession());
-    void openedSession.then(setSession);
+    openedSession.then(
+      (newSession) =>
+        newSession ? setSession(newSession) : setError(new AppError('draft-open-elsewhere')),
+      setError,
+    );
     return () => {
       lastSessionClosed = Promise.allSettled([openedSession.then((current) => current?.close())]);
     };
@@ -41,13 +46,7 @@ export function MomentEditor({
   if (!session) {
     return (
       <Screen title={title} parentPath={parentPath}>
-        {session === undefined && <LoadingState />}
-        {session === null && (
-          <ErrorState
-            error={new AppError('draft-open-elsewhere')}
-            onRetry={() => setAttempt(attempt + 1)}
-          />
-        )}
+        <PendingState error={error} retry={() => setAttempt(attempt + 1)} />
       </Screen>
     );
   }

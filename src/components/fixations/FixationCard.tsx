@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TouchableLink } from '@/components/ui/TouchableLink';
-import { getDeviceDay } from '@/lib/domain/days';
+import { getDeviceDay } from '@/lib/device/deviceTime';
 import { formatCount, formatRelativeDay } from '@/lib/domain/formatting';
 import { canLog } from '@/lib/domain/permissions';
 import { routes } from '@/lib/domain/routes';

@@ -1,7 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import type { FixationAccess } from '@/lib/domain/permissions';
 import { useFixation, useOwnMembership } from '@/lib/hooks/useFixations';
+import { useRouteId } from '@/lib/hooks/useRouteParams';
 import { useSyncError } from '@/lib/hooks/useSyncError';
 import { retrySync } from '@/lib/stores/connectionStore';
 import { UnavailableScreen } from './UnavailableScreen';
@@ -12,7 +12,7 @@ export function withFixationAccess(
   isAllowed: (access: FixationAccess) => boolean = () => true,
 ): () => ReactElement {
   return function FixationAccessGuard() {
-    const { fixationId } = useLocalSearchParams<{ fixationId: string }>();
+    const fixationId = useRouteId('fixationId');
     const fixation = useFixation(fixationId);
     const membership = useOwnMembership(fixationId);
     const syncError = useSyncError();

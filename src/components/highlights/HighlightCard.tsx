@@ -22,7 +22,7 @@ interface HighlightCardProps {
   onPhotoLoadEnd?(url: string): void;
 }
 
-function listFacts({ fixations, streak, topTag }: Highlight['stats']): string[] {
+function listStatLabels({ fixations, streak, topTag }: Highlight['stats']): string[] {
   return [
     formatCount(fixations, 'fixation'),
     `${streak}-day streak`,
@@ -31,7 +31,7 @@ function listFacts({ fixations, streak, topTag }: Highlight['stats']): string[] 
 }
 
 export function describeHighlight({ month, stats }: Highlight): string {
-  return `${formatMonth(month)}: ${[formatCount(stats.logs, 'moment'), ...listFacts(stats)].join(', ')}`;
+  return `${formatMonth(month)}: ${[formatCount(stats.logs, 'moment'), ...listStatLabels(stats)].join(', ')}`;
 }
 
 export function HighlightCard({
@@ -100,7 +100,7 @@ export function HighlightCard({
           </Text>
         </View>
         <View className="flex-1 items-end">
-          {listFacts(stats).map((fact) => (
+          {listStatLabels(stats).map((fact) => (
             <Text key={fact} tone="warm" className="text-right" {...getTextProps(14)}>
               {fact}
             </Text>

@@ -4,7 +4,7 @@ import { UpdateBanner } from '@/components/outbox/UpdateBanner';
 import { RefusedInviteNotices } from '@/components/people/RefusedInviteNotices';
 import { OverLimitBanner } from '@/components/plans/OverLimitBanner';
 
-/** Each banner hides when it has nothing to say. */
+/** Each banner renders null when it has no message. */
 export function HomeBanners(): ReactElement {
   return (
     <>

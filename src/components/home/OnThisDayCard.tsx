@@ -19,15 +19,15 @@ import { useMomentScan } from '@/lib/hooks/useMomentScan';
 import { useToday } from '@/lib/hooks/useNow';
 import { ChevronRightIcon } from '@/theme/icons';
 
-const MEMORY_PAGE_SIZE = 5;
+const MOMENT_PAGE_SIZE = 5;
 
-async function fetchFirstMemories(fixationIds: string[], today: string): Promise<ScanPage> {
+async function fetchFirstPage(fixationIds: string[], today: string): Promise<ScanPage> {
   const anniversaries = await advanceScan(
     createDayScan(fixationIds, listAnniversaryDays(today)),
-    MEMORY_PAGE_SIZE,
+    MOMENT_PAGE_SIZE,
   );
   if (anniversaries.moments.length > 0) return anniversaries;
-  return advanceScan(createDayScan(fixationIds, [getDayOneMonthAgo(today)]), MEMORY_PAGE_SIZE);
+  return advanceScan(createDayScan(fixationIds, [getDayOneMonthAgo(today)]), MOMENT_PAGE_SIZE);
 }
 
 /** Moments from this date in earlier years, or else from a month ago. Hidden when there are none. */
@@ -39,8 +39,8 @@ export function OnThisDayCard(): ReactElement | null {
     items: moments = [],
     hasMore,
     loadMore,
-  } = useMomentScan(['onThisDay', today, fixationIds], (position) =>
-    position ? advanceScan(position, MEMORY_PAGE_SIZE) : fetchFirstMemories(fixationIds, today),
+  } = useMomentScan(['onThisDay', today, fixationIds], (cursor) =>
+    cursor ? advanceScan(cursor, MOMENT_PAGE_SIZE) : fetchFirstPage(fixationIds, today),
   );
   const [index, setIndex] = useState(0);
 
@@ -48,7 +48,7 @@ export function OnThisDayCard(): ReactElement | null {
   const fixation = fixations.find(({ id }) => id === moment?.fixationId);
   if (!moment || !fixation) return null;
 
-  function showNextMemory(): void {
+  function showNextMoment(): void {
     if (hasMore && index + 2 >= moments.length) loadMore();
     setIndex(index + 1);
   }
@@ -80,7 +80,7 @@ export function OnThisDayCard(): ReactElement | null {
           icon={ChevronRightIcon}
           label="Next memory"
           className="absolute right-0 top-0"
-          onPress={showNextMemory}
+          onPress={showNextMoment}
         />
       )}
     </View>

@@ -9,7 +9,7 @@ import { useSessionStore } from '@/lib/stores/sessionStore';
 import { LockOverlay } from './LockOverlay';
 import { UnlockControls } from './UnlockControls';
 
-/** Keeps `children` mounted under the lock, so that an open editor and its uploads carry on. */
+/** Keeps `children` mounted under the lock, so that an open editor and its uploads continue. */
 export function AppLockGate({ children }: PropsWithChildren): ReactElement | null {
   const { isLoaded, isEnabled, isAuthenticated } = useAppLockStore();
   const isSignedOut = useSessionStore(({ isReady, login }) => isReady && login === null);

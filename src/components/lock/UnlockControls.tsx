@@ -3,10 +3,9 @@ import { Keyboard } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Text } from '@/components/ui/Text';
-import { endLogin } from '@/lib/data/auth';
+import { signOutOfFirebase } from '@/lib/data/auth';
 import { authenticateOwner } from '@/lib/device/deviceAuthentication';
 import { useIsForeground } from '@/lib/hooks/useIsForeground';
-import { unregisterFromPush } from '@/lib/session/pushRegistration';
 import { useAppLockStore } from '@/lib/stores/appLockStore';
 import { showToast } from '@/lib/stores/toasts';
 
@@ -30,8 +29,7 @@ export function UnlockControls(): ReactElement {
   /** Anyone who holds the phone can press this, so it keeps the account's drafts. */
   async function signOut(): Promise<void> {
     setIsSigningOut(true);
-    await unregisterFromPush();
-    await endLogin();
+    await signOutOfFirebase();
   }
 
   const promptOnce = useEffectEvent(() => {

@@ -12,6 +12,7 @@ const SWIPE_THRESHOLD = 10;
 interface PagerProps<Item> {
   items: Item[];
   index: number;
+  isSwipeEnabled?: boolean;
   onIndexChange(index: number): void;
   renderItem(item: Item, index: number): ReactElement;
 }
@@ -20,6 +21,7 @@ interface PagerProps<Item> {
 export function Pager<Item>({
   items,
   index,
+  isSwipeEnabled = true,
   onIndexChange,
   renderItem,
 }: PagerProps<Item>): ReactElement {
@@ -38,6 +40,7 @@ export function Pager<Item>({
           ref={carouselRef}
           data={items}
           loop={false}
+          scrollEnabled={isSwipeEnabled}
           defaultIndex={initialIndex}
           renderWindowSize={3}
           style={{ width: size.width, height: size.height }}

@@ -5,10 +5,11 @@ import { Byline } from '@/components/people/Byline';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TouchableLink } from '@/components/ui/TouchableLink';
+import { isSubmitted, previewMoment } from '@/lib/domain/drafts';
 import { formatCount, formatRelativeDay } from '@/lib/domain/formatting';
 import { routes } from '@/lib/domain/routes';
 import { useFixation } from '@/lib/hooks/useFixations';
-import { primeMoment } from '@/lib/hooks/useMoments';
+import { cacheMomentQuery } from '@/lib/hooks/useMoments';
 import { useToday } from '@/lib/hooks/useNow';
 import { useDraft } from '@/lib/hooks/useOutbox';
 import type { Moment } from '@/lib/schemas/moment';
@@ -60,21 +61,22 @@ interface MomentCardProps {
 }
 
 export const MomentCard = memo(function MomentCard({
-  moment,
+  moment: listedMoment,
   showsFixationName = false,
 }: MomentCardProps): ReactElement | null {
-  const fixation = useFixation(moment.fixationId);
-  const draft = useDraft(moment.id);
+  const fixation = useFixation(listedMoment.fixationId);
+  const draft = useDraft(listedMoment.id);
   const today = useToday();
   if (!fixation) return null;
 
+  const moment = draft && isSubmitted(draft) ? previewMoment(draft, listedMoment) : listedMoment;
   const dayLabel = formatRelativeDay(moment.day, today);
   return (
     <View role="article" className="rounded-card bg-card">
       <TouchableLink
         href={draft?.submission?.blockedBy ? routes.draft(draft.id) : routes.moment(moment.id)}
         className="rounded-card"
-        onPress={() => !draft?.submission && primeMoment(moment)}
+        onPress={() => !draft?.submission && cacheMomentQuery(moment)}
       >
         <MomentSummary logTypes={fixation.logTypes} values={moment.values}>
           <Byline

@@ -44,7 +44,7 @@ interface MomentSummaryProps {
   children?: ReactNode;
 }
 
-/** The face of a moment's card. Nothing in it is interactive, so that it can sit inside a link. */
+/** The body of a moment's card. Nothing in it is interactive, so that it can sit inside a link. */
 export function MomentSummary({ logTypes, values, children }: MomentSummaryProps): ReactElement {
   const fields = useMemo(() => readFields(logTypes, values), [logTypes, values]);
   return (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
+import { ScrollArea } from '@/components/ui/ScrollArea';
 import { StaleListBanner } from '@/components/ui/StaleListBanner';
 import { EmptyState, LoadingState, PendingState } from '@/components/ui/States';
 import { VirtualList } from '@/components/ui/VirtualList';
@@ -25,18 +26,25 @@ export function MomentsTab(access: FixationAccess): ReactElement {
     hasUnreadMoments(access) && moments.isLive ? fixation.lastLogAt : null,
   );
 
-  if (!moments.items) return <PendingState {...moments} />;
+  if (!moments.items)
+    return (
+      <ScrollArea>
+        <PendingState {...moments} />
+      </ScrollArea>
+    );
   if (moments.items.length === 0) {
     return (
-      <EmptyState
-        icon={getTemplateStyle(fixation.templateKey).icon}
-        title="No moments yet"
-        message={
-          canLog(access)
-            ? 'Log the first one. A photo or a single line is enough.'
-            : 'Moments appear here as soon as someone logs them.'
-        }
-      />
+      <ScrollArea>
+        <EmptyState
+          icon={getTemplateStyle(fixation.templateKey).icon}
+          title="No moments yet"
+          message={
+            canLog(access)
+              ? 'Log the first one. A photo or a single line is enough.'
+              : 'Moments appear here as soon as someone logs them.'
+          }
+        />
+      </ScrollArea>
     );
   }
   return (

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { SeePlansButton } from '@/components/plans/SeePlansButton';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { getBlockingErrorCode, type SubmittedDraft } from '@/lib/domain/drafts';
@@ -37,9 +38,7 @@ export function DraftRecoveryButtons({ draft }: { draft: SubmittedDraft }): Reac
   const isPlanError = errorCode !== null && isPlanErrorCode(errorCode);
   return (
     <>
-      {isPlanError && (
-        <Button label="See plans" onPress={() => router.push(routes.plans(errorCode))} />
-      )}
+      {isPlanError && <SeePlansButton variant="primary" reason={errorCode} />}
       <Button variant={isPlanError ? 'secondary' : 'primary'} label="Retry" onPress={retry.run} />
     </>
   );

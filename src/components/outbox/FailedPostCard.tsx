@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useFixation } from '@/lib/hooks/useFixations';
 import type { PendingPost } from '@/lib/schemas/pendingPost';
 
-/** Keeps a failed post readable after its moment or fixation has gone. */
+/** Keeps a failed post readable after its moment or fixation is deleted or inaccessible. */
 export function FailedPostCard({ post }: { post: PendingPost }): ReactElement {
   const fixation = useFixation(post.fixationId);
   return (

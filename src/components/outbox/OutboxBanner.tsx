@@ -11,13 +11,13 @@ export function OutboxBanner(): ReactElement | null {
   const drafts = useDrafts();
   const submittedCount = drafts.filter(isSubmitted).length;
   const queuedCount = drafts.filter(isQueued).length;
-  const stuckCount = submittedCount - queuedCount + useUnreadableDraftCount();
+  const blockedCount = submittedCount - queuedCount + useUnreadableDraftCount();
   const failedPostCount = useFailedPosts().length;
   const unsavedCount = drafts.length - submittedCount;
 
   const message = [
     queuedCount > 0 && `${formatCount(queuedCount, 'moment')} waiting to send`,
-    stuckCount > 0 && `${formatCount(stuckCount, 'moment')} not sent`,
+    blockedCount > 0 && `${formatCount(blockedCount, 'moment')} not sent`,
     failedPostCount > 0 && `${formatCount(failedPostCount, 'message')} not sent`,
     unsavedCount > 0 && formatCount(unsavedCount, 'unsaved draft'),
   ]
@@ -27,8 +27,8 @@ export function OutboxBanner(): ReactElement | null {
 
   return (
     <Banner
-      icon={stuckCount > 0 ? CircleAlertIcon : CloudUploadIcon}
-      color={stuckCount > 0 ? 'red' : 'cyan'}
+      icon={blockedCount > 0 ? CircleAlertIcon : CloudUploadIcon}
+      color={blockedCount > 0 ? 'red' : 'cyan'}
       message={message}
     >
       <Button

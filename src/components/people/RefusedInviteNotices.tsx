@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { SeePlansButton } from '@/components/plans/SeePlansButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { createNoticesSource, dismissNotice } from '@/lib/data/users';
-import { routes } from '@/lib/domain/routes';
 import { useAction } from '@/lib/hooks/useAction';
 import { useFixation } from '@/lib/hooks/useFixations';
 import { useLiveValue } from '@/lib/hooks/useLiveValue';
@@ -21,11 +20,7 @@ function NoticeBanner({ notice }: { notice: Notice }): ReactElement | null {
       color="orange"
       message={`${notice.guestName} couldn't join ${fixation.name} because it is full.`}
     >
-      <Button
-        variant="ghost"
-        label="See plans"
-        onPress={() => router.push(routes.plans('people-limit'))}
-      />
+      <SeePlansButton reason="people-limit" />
       <Button variant="ghost" label="Dismiss" onPress={dismissal.run} />
     </Banner>
   );

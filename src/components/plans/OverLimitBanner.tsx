@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { formatBytes } from '@/lib/domain/formatting';
 import { PLANS } from '@/lib/domain/plans';
-import { routes } from '@/lib/domain/routes';
 import { useUser } from '@/lib/hooks/useUser';
 import type { PlanLimit } from '@/lib/schemas/user';
 import { CircleAlertIcon } from '@/theme/icons';
+import { SeePlansButton } from './SeePlansButton';
 
 const REMEDIES: Record<PlanLimit, (maximum: number) => string> = {
   fixations: (maximum) => `delete fixations until you own ${maximum}`,
@@ -16,7 +14,7 @@ const REMEDIES: Record<PlanLimit, (maximum: number) => string> = {
   storage: (maximum) => `remove photos and videos until you store under ${formatBytes(maximum)}`,
 };
 
-/** Names the limits that a downgrade left exceeded, and the ways out. */
+/** Names the limits that a downgrade left exceeded, and their remedies. */
 export function OverLimitBanner({
   hasPlansLink = true,
 }: {
@@ -33,13 +31,7 @@ export function OverLimitBanner({
       color="orange"
       message={`You are over the ${PLANS[plan].title} plan's limits. Everything stays readable, but you can't add anything new. Upgrade, or ${remedies}.`}
     >
-      {hasPlansLink && (
-        <Button
-          variant="ghost"
-          label="See plans"
-          onPress={() => router.push(routes.plans('over-limit'))}
-        />
-      )}
+      {hasPlansLink && <SeePlansButton reason="over-limit" />}
     </Banner>
   );
 }

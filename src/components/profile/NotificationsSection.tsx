@@ -8,6 +8,7 @@ import { useAction } from '@/lib/hooks/useAction';
 import { useUser } from '@/lib/hooks/useUser';
 import type { NotificationTopic } from '@/lib/schemas/user';
 import { getAppConfig } from '@/lib/services/appConfig';
+import { NotificationPermissionBanner } from './NotificationPermissionBanner';
 
 const TOPIC_LABELS: Record<NotificationTopic, string> = {
   moments: 'New moments',
@@ -31,9 +32,11 @@ function TopicToggle({ topic }: { topic: NotificationTopic }): ReactElement {
 }
 
 export function NotificationsSection(): ReactElement {
+  const { pushService } = getAppConfig();
   return (
     <Section title="Notifications">
-      {getAppConfig().pushService ? (
+      {pushService && <NotificationPermissionBanner />}
+      {pushService ? (
         <RowGroup>
           {(Object.keys(TOPIC_LABELS) as NotificationTopic[]).map((topic) => (
             <TopicToggle key={topic} topic={topic} />

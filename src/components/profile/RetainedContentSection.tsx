@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { StaleListBanner } from '@/components/ui/StaleListBanner';
 import { callOperation } from '@/lib/data/operations';
 import type { RetainedContent } from '@/lib/domain/operations';
 import { useAction } from '@/lib/hooks/useAction';
@@ -11,8 +12,12 @@ import { requestConfirmation } from '@/lib/stores/confirmationStore';
 import { describeStoredContent } from './describeStoredContent';
 
 /** What the user still stores in fixations that they have left. Hidden when there is nothing. */
-export function RetainedContentSection(): ReactElement | null {
-  const { data: entries = [], refetch } = useQuery({
+export function RetainedContentSection(): ReactElement {
+  const {
+    data: entries = [],
+    error,
+    refetch,
+  } = useQuery({
     queryKey: ['retainedContent'],
     queryFn: () => callOperation('listRetainedContent', {}),
     enabled: useIsFocused(),
@@ -28,7 +33,7 @@ export function RetainedContentSection(): ReactElement | null {
     await refetch();
   });
 
-  if (entries.length === 0) return null;
+  if (entries.length === 0) return <StaleListBanner error={error} retry={refetch} />;
   return (
     <Section title="In fixations that you have left">
       <RowGroup>
@@ -44,6 +49,7 @@ export function RetainedContentSection(): ReactElement | null {
               aria-label={`Remove what you left in ${entry.fixationName}`}
               className="-mr-2"
               disabled={removal.isPending}
+              isLoading={removal.isPending && removal.input?.fixationId === entry.fixationId}
               onPress={() => removal.run(entry)}
             />
           </Row>

@@ -5,7 +5,7 @@ import { useAction } from '@/lib/hooks/useAction';
 import { useDrafts, useOutbox, useUnreadableDraftCount } from '@/lib/hooks/useOutbox';
 import { useUserId } from '@/lib/hooks/useUserId';
 import { signOutAndErase } from '@/lib/session/signOut';
-import { useComposerStore } from '@/lib/stores/composerStore';
+import { countComposerTexts } from '@/lib/stores/composerStore';
 import { requestConfirmation } from '@/lib/stores/confirmationStore';
 import { LogOutIcon } from '@/theme/icons';
 
@@ -16,10 +16,8 @@ export function SignOutRow(): ReactElement {
 
   const signOut = useAction(
     async () => {
-      const typedCount = Object.values(useComposerStore.getState()).filter((text) =>
-        text?.trim(),
-      ).length;
-      const unsentCount = draftCount + typedCount + outbox.posts.getState().items.length;
+      const unsentCount =
+        draftCount + countComposerTexts(userId) + outbox.posts.getState().items.length;
       const isConfirmed =
         unsentCount === 0 ||
         (await requestConfirmation({

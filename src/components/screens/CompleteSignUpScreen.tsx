@@ -7,7 +7,7 @@ import { AuthScreen } from '@/components/auth/AuthScreen';
 import { DisplayNameField, ReferralCodeField } from '@/components/auth/ProfileFields';
 import { Button } from '@/components/ui/Button';
 import { PendingState } from '@/components/ui/States';
-import { endLogin } from '@/lib/data/auth';
+import { signOutOfFirebase } from '@/lib/data/auth';
 import { callOperation } from '@/lib/data/operations';
 import { getDeviceTimeZone } from '@/lib/device/locale';
 import { describeError, getErrorCode } from '@/lib/domain/errors';
@@ -41,7 +41,7 @@ function AccountLoadingState(): ReactElement {
   return (
     <View role="main" className="flex-1 items-center justify-center bg-page">
       <PendingState error={error} retry={retrySync} />
-      {error !== null && <Button variant="ghost" label="Sign out" onPress={endLogin} />}
+      {error !== null && <Button variant="ghost" label="Sign out" onPress={signOutOfFirebase} />}
     </View>
   );
 }
@@ -89,7 +89,7 @@ function ProfileForm(): ReactElement {
       {isReferralError && (
         <Button variant="secondary" label="Skip the code" onPress={skipReferralCode} />
       )}
-      <Button variant="ghost" label="Sign out" onPress={endLogin} />
+      <Button variant="ghost" label="Sign out" onPress={signOutOfFirebase} />
     </AuthScreen>
   );
 }

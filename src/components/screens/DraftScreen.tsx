@@ -1,4 +1,4 @@
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { MomentContentView } from '@/components/moments/MomentContentView';
@@ -16,6 +16,7 @@ import { routes } from '@/lib/domain/routes';
 import { useAction } from '@/lib/hooks/useAction';
 import { useFixation } from '@/lib/hooks/useFixations';
 import { useAreDraftsLoaded, useDraft, useOutbox } from '@/lib/hooks/useOutbox';
+import { useRouteId } from '@/lib/hooks/useRouteParams';
 import { previewDraft } from '@/lib/outbox/previewDraft';
 import type { Draft } from '@/lib/schemas/draft';
 import { requestConfirmation } from '@/lib/stores/confirmationStore';
@@ -43,15 +44,15 @@ function DraftDetails({ draft }: { draft: Draft }): ReactElement {
 }
 
 export function DraftScreen(): ReactElement | null {
-  const { draftId } = useLocalSearchParams<{ draftId: string }>();
+  const draftId = useRouteId('draftId');
   const outbox = useOutbox();
   const draft = useDraft(draftId);
   const fixation = useFixation(draft?.fixationId);
-  const isGone = useAreDraftsLoaded() && !draft;
+  const isDraftMissing = useAreDraftsLoaded() && !draft;
   const isFocused = useIsFocused();
   useEffect(() => {
-    if (isGone && isFocused) navigateBack('/outbox');
-  }, [isGone, isFocused]);
+    if (isDraftMissing && isFocused) navigateBack('/outbox');
+  }, [isDraftMissing, isFocused]);
 
   const discard = useAction(
     async () => {

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { ExportActions } from '@/components/export/ExportActions';
 import { ExportOverview } from '@/components/export/ExportOverview';
@@ -18,6 +17,7 @@ import type { ExportScope } from '@/lib/export/types';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
 import { useExport, type ExportState } from '@/lib/hooks/useExport';
 import { useFixations } from '@/lib/hooks/useFixations';
+import { useRouteParams } from '@/lib/hooks/useRouteParams';
 import { useUserId } from '@/lib/hooks/useUserId';
 
 const LEAVE_CONFIRMATION = {
@@ -104,6 +104,6 @@ function AccountExport(): ReactElement {
 }
 
 export function ExportScreen(): ReactElement {
-  const { fixationId } = useLocalSearchParams<{ fixationId?: string }>();
+  const { fixationId } = useRouteParams();
   return fixationId ? <FixationExport /> : <AccountExport />;
 }

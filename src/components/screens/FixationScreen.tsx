@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CalendarTab } from '@/components/calendar/CalendarTab';
@@ -18,6 +18,7 @@ import { describeErrorCode } from '@/lib/domain/errors';
 import { canLog, canManage, type FixationAccess } from '@/lib/domain/permissions';
 import { routes } from '@/lib/domain/routes';
 import { hasUnreadMessages } from '@/lib/domain/unread';
+import { useRouteParams } from '@/lib/hooks/useRouteParams';
 import { ArchiveIcon, SearchIcon, SlidersHorizontalIcon, UserPlusIcon } from '@/theme/icons';
 
 const TABS = [
@@ -39,7 +40,7 @@ function renderFooter(access: FixationAccess, isChat: boolean): ReactElement | n
 
 function FixationTabs(access: FixationAccess): ReactElement {
   const { fixation } = access;
-  const { tab } = useLocalSearchParams<{ tab?: string }>();
+  const { tab } = useRouteParams();
   const { key: selectedKey, label, Content } = TABS.find(({ key }) => key === tab) ?? TABS[0];
   const isChat = selectedKey === 'chat';
 

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Cover } from '@/components/fixations/Cover';
@@ -13,6 +13,7 @@ import { callOperation } from '@/lib/data/operations';
 import type { OperationResult } from '@/lib/domain/operations';
 import { routes } from '@/lib/domain/routes';
 import { useAction } from '@/lib/hooks/useAction';
+import { useRouteId } from '@/lib/hooks/useRouteParams';
 import { inviteTokenSchema } from '@/lib/schemas/invite';
 import { waitForFixation } from '@/lib/session/waitForFixation';
 import { LinkIcon } from '@/theme/icons';
@@ -81,7 +82,7 @@ function Invitation({ token }: { token: string }): ReactElement {
 }
 
 export function InviteLandingScreen(): ReactElement {
-  const { token } = useLocalSearchParams<{ token: string }>();
+  const token = useRouteId('token');
   return (
     <Screen title="Invite" parentPath="/" width="form">
       <Invitation key={token} token={token} />

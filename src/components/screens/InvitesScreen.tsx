@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { withFixationAccess } from '@/components/fixations/withFixationAccess';
 import { ROLE_DESCRIPTIONS, ROLE_OPTIONS, ROLE_TITLES } from '@/components/people/roles';
 import { OverLimitBanner } from '@/components/plans/OverLimitBanner';
+import { SeePlansButton } from '@/components/plans/SeePlansButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -17,7 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { createOpenInvitesSource } from '@/lib/data/members';
 import { callOperation } from '@/lib/data/operations';
 import { createId } from '@/lib/device/createId';
-import { getDeviceDay } from '@/lib/domain/days';
+import { getDeviceDay } from '@/lib/device/deviceTime';
 import { formatDay } from '@/lib/domain/formatting';
 import { canManage, type FixationAccess } from '@/lib/domain/permissions';
 import { getPeopleCapacity } from '@/lib/domain/plans';
@@ -117,11 +117,7 @@ function Invites({ fixation }: FixationAccess): ReactElement {
           color="orange"
           message="This fixation is full. You can make a link, but it will be refused until there is room."
         >
-          <Button
-            variant="ghost"
-            label="See plans"
-            onPress={() => router.push(routes.plans('people-limit'))}
-          />
+          <SeePlansButton reason="people-limit" />
         </Banner>
       )}
       <Card>

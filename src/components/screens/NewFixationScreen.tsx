@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { findDesignError } from '@/components/designer/findDesignError';
 import { LogTypeDesigner } from '@/components/designer/LogTypeDesigner';
@@ -25,6 +25,7 @@ import { useAction } from '@/lib/hooks/useAction';
 import { useDiscardGuard } from '@/lib/hooks/useDiscardGuard';
 import { useLeaveScreen } from '@/lib/hooks/useLeaveScreen';
 import { useOutbox } from '@/lib/hooks/useOutbox';
+import { useRouteParams } from '@/lib/hooks/useRouteParams';
 import { uploadCover } from '@/lib/outbox/uploadCover';
 import { nameSchema } from '@/lib/schemas/common';
 import { waitForFixation } from '@/lib/session/waitForFixation';
@@ -120,7 +121,7 @@ function FixationForm({ templateKey }: { templateKey: TemplateKey | null }): Rea
 }
 
 export function NewFixationScreen(): ReactElement {
-  const { template } = useLocalSearchParams<{ template?: string }>();
+  const { template } = useRouteParams();
   if (template !== undefined)
     return <FixationForm key={template} templateKey={parseTemplateKey(template)} />;
   return (

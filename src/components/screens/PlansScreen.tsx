@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OverLimitBanner } from '@/components/plans/OverLimitBanner';
 import { PlanCard } from '@/components/plans/PlanCard';
@@ -12,6 +11,7 @@ import { isPlanErrorCode, PLANS } from '@/lib/domain/plans';
 import { useAction } from '@/lib/hooks/useAction';
 import { useLeaveScreen } from '@/lib/hooks/useLeaveScreen';
 import { useLayout } from '@/lib/hooks/useLayout';
+import { useRouteParams } from '@/lib/hooks/useRouteParams';
 import { useUser } from '@/lib/hooks/useUser';
 import { planSchema, type Plan } from '@/lib/schemas/user';
 import { getAppConfig } from '@/lib/services/appConfig';
@@ -35,7 +35,7 @@ function confirmDowngrade(plan: Plan): Promise<boolean> {
 }
 
 export function PlansScreen(): ReactElement {
-  const { reason, resume } = useLocalSearchParams<{ reason?: string; resume?: string }>();
+  const { reason, resume } = useRouteParams();
   const { goBack, replaceWith } = useLeaveScreen();
   const { isDesktop } = useLayout();
   const currentPlan = useUser().plan;

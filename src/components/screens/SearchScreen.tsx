@@ -6,6 +6,7 @@ import { SearchResults } from '@/components/search/SearchResults';
 import { ChipGroup } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Column';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollArea } from '@/components/ui/ScrollArea';
 import { EmptyState } from '@/components/ui/States';
 import { TextBox } from '@/components/ui/TextBox';
 import { listCandidateFilters, type SearchCriteria } from '@/lib/domain/search';
@@ -75,11 +76,13 @@ export function SearchScreen(): ReactElement {
       {listCandidateFilters(criteria).length > 0 ? (
         <SearchResults key={JSON.stringify(params)} fixations={fixations} criteria={criteria} />
       ) : (
-        <EmptyState
-          icon={SearchIcon}
-          title="Find a moment"
-          message="Search notes, tags, checklists and flashcards, however old they are."
-        />
+        <ScrollArea>
+          <EmptyState
+            icon={SearchIcon}
+            title="Find a moment"
+            message="Search notes, tags, checklists and flashcards, however old they are."
+          />
+        </ScrollArea>
       )}
     </Screen>
   );

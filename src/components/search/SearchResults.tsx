@@ -29,9 +29,9 @@ export function SearchResults({
       moment,
       criteria,
     );
-  const scan = useMomentScan(['search', fixationIds, criteria], async (position) =>
+  const scan = useMomentScan(['search', fixationIds, criteria], async (cursor) =>
     collectMatches(
-      position ?? (await createNarrowestScan(fixationIds, listCandidateFilters(criteria))),
+      cursor ?? (await createNarrowestScan(fixationIds, listCandidateFilters(criteria))),
       SEARCH_BUDGET,
       isMatch,
     ),

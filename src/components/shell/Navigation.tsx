@@ -1,6 +1,6 @@
 import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CappedText } from '@/components/ui/CappedText';
 import { Icon } from '@/components/ui/Icon';
@@ -75,21 +75,24 @@ export function SideRail(): ReactElement {
   return (
     <View
       role="navigation"
-      className="w-26 gap-1 bg-card px-2 desktop:w-60 desktop:px-3"
+      className="w-26 bg-card desktop:w-60"
       style={{ paddingTop: insets.top }}
     >
-      <View className="h-20 flex-row items-center justify-center gap-3 desktop:justify-start desktop:px-2">
-        <Logo size={36} />
-        {isDesktop && (
-          <CappedText isMedium size="heading" maxScale={MAX_LABEL_SCALE}>
-            Heartwood
-          </CappedText>
-        )}
-      </View>
-      <DestinationLinks
-        isInline={isDesktop}
-        itemClass={isDesktop ? 'min-h-12 flex-row gap-4 px-4' : 'min-h-18 justify-center gap-1'}
-      />
+      {/* The rail is taller than a phone in landscape. */}
+      <ScrollView contentContainerClassName="gap-1 px-2 pb-5 desktop:px-3">
+        <View className="h-20 flex-row items-center justify-center gap-3 desktop:justify-start desktop:px-2">
+          <Logo size={36} />
+          {isDesktop && (
+            <CappedText isMedium size="heading" maxScale={MAX_LABEL_SCALE}>
+              Heartwood
+            </CappedText>
+          )}
+        </View>
+        <DestinationLinks
+          isInline={isDesktop}
+          itemClass={isDesktop ? 'min-h-12 flex-row gap-4 px-4' : 'min-h-18 justify-center gap-1'}
+        />
+      </ScrollView>
     </View>
   );
 }

@@ -5,6 +5,7 @@ export { TemplateSheet } from '@/components/fixations/TemplateSheet';
 export { HomeBanners } from '@/components/home/HomeBanners';
 export { OnThisDayCard } from '@/components/home/OnThisDayCard';
 export { CalendarScreen } from '@/components/screens/CalendarScreen';
+export { ChatRedirect } from '@/components/screens/ChatRedirect';
 export { CompleteSignUpScreen } from '@/components/screens/CompleteSignUpScreen';
 export { DeleteAccountScreen } from '@/components/screens/DeleteAccountScreen';
 export { DesignerScreen } from '@/components/screens/DesignerScreen';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { KIND_VIEWS } from '@/components/log-types/registry';
 import { TagLinks } from '@/components/moments/TagLinks';
 import { ChipSelect } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Column';
 import { Grid } from '@/components/ui/Grid';
+import { ScrollArea } from '@/components/ui/ScrollArea';
 import { Section } from '@/components/ui/Section';
 import { EmptyState, PendingState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -60,7 +60,7 @@ function YearCharts({ dayCounts, today }: { dayCounts: Counts; today: string }):
   );
 }
 
-export function StatsTab({ fixation }: FixationAccess): ReactElement {
+function Statistics({ fixation }: FixationAccess): ReactElement {
   const today = useToday();
   const {
     value: summaries,
@@ -84,59 +84,70 @@ export function StatsTab({ fixation }: FixationAccess): ReactElement {
   const dayCounts = sumCounts(summaries.map((summary) => summary.dayCounts));
   const statistics = listLogTypeStatistics(fixation.logTypes, summaries);
   return (
-    <ScrollView>
-      <Column className="gap-3 pb-8">
+    <Column className="gap-3 pb-8">
+      <Grid columnCount={2}>
+        <FigureCard
+          icon={FlameIcon}
+          title="Current streak"
+          figure={formatCount(getCurrentStreak(ownDays, today), 'day')}
+          caption="Your own logs"
+        />
+        <FigureCard
+          icon={SparklesIcon}
+          title="Longest streak"
+          figure={formatCount(getLongestStreak(ownDays), 'day')}
+          caption="Your own logs"
+        />
+      </Grid>
+      <YearCharts dayCounts={dayCounts} today={today} />
+      <Section title="All time">
         <Grid columnCount={2}>
           <FigureCard
-            icon={FlameIcon}
-            title="Current streak"
-            figure={formatCount(getCurrentStreak(ownDays, today), 'day')}
+            icon={SproutIcon}
+            title="Logged"
+            figure={formatCount(sumNumbers(Object.values(dayCounts)), 'moment')}
+            caption={`On ${formatCount(Object.keys(dayCounts).length, 'day')}`}
           />
-          <FigureCard
-            icon={SparklesIcon}
-            title="Longest streak"
-            figure={formatCount(getLongestStreak(ownDays), 'day')}
-          />
-        </Grid>
-        <YearCharts dayCounts={dayCounts} today={today} />
-        <Section title="All time">
-          <Grid columnCount={2}>
-            <FigureCard
-              icon={SproutIcon}
-              title="Logged"
-              figure={formatCount(sumNumbers(Object.values(dayCounts)), 'moment')}
-              caption={`On ${formatCount(Object.keys(dayCounts).length, 'day')}`}
-            />
-            {statistics.map(
-              ({ logType, ...statistic }) =>
-                'figure' in statistic && (
-                  <FigureCard
-                    key={logType.id}
-                    icon={KIND_VIEWS[logType.kind].icon}
-                    title={logType.label}
-                    {...statistic}
-                  />
-                ),
-            )}
-          </Grid>
           {statistics.map(
             ({ logType, ...statistic }) =>
-              'breakdown' in statistic && (
-                <ChartCard key={logType.id} title={logType.label}>
-                  <Ranking
-                    entries={statistic.breakdown}
-                    renderLabel={(label) => <Text>{label}</Text>}
-                  />
-                </ChartCard>
+              'figure' in statistic && (
+                <FigureCard
+                  key={logType.id}
+                  icon={KIND_VIEWS[logType.kind].icon}
+                  title={logType.label}
+                  {...statistic}
+                />
               ),
           )}
-          {topTags.length > 0 && (
-            <ChartCard title="Top tags">
-              <Ranking entries={topTags} renderLabel={(label) => <TagLinks tags={[label]} />} />
-            </ChartCard>
-          )}
-        </Section>
-      </Column>
-    </ScrollView>
+        </Grid>
+        {statistics.map(
+          ({ logType, ...statistic }) =>
+            'breakdown' in statistic && (
+              <ChartCard key={logType.id} title={logType.label}>
+                <Ranking
+                  entries={statistic.breakdown}
+                  renderLabel={(label) => <Text>{label}</Text>}
+                />
+              </ChartCard>
+            ),
+        )}
+        {topTags.length > 0 && (
+          <ChartCard title="Top tags">
+            <Ranking
+              entries={topTags}
+              renderLabel={(label) => <TagLinks tags={[label]} fixationId={fixation.id} />}
+            />
+          </ChartCard>
+        )}
+      </Section>
+    </Column>
+  );
+}
+
+export function StatsTab(access: FixationAccess): ReactElement {
+  return (
+    <ScrollArea>
+      <Statistics {...access} />
+    </ScrollArea>
   );
 }

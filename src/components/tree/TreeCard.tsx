@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { getDeviceDay } from '@/lib/domain/days';
+import { getDeviceDay } from '@/lib/device/deviceTime';
 import { formatCount } from '@/lib/domain/formatting';
 import { getCurrentStreak, listLoggedDays } from '@/lib/domain/streaks';
 import { getStageProgress, isTreeDry, TREE_STAGES } from '@/lib/domain/tree';
@@ -19,7 +19,7 @@ import { TreeIllustration } from './TreeIllustration';
 
 const AnimatedTree = createDeferredComponent('AnimatedTree', TreeIllustration);
 
-/** Holds back changes while another screen covers Home, so that the user sees the tree grow. */
+/** Defers changes while Home is unfocused, so that the user sees the tree grow. */
 function useVisibleTree(latestTree: Tree): Tree {
   const isFocused = useIsFocused();
   const [visibleTree, setVisibleTree] = useState(latestTree);

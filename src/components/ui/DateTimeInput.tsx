@@ -1,24 +1,30 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
-import { getDeviceDay } from '@/lib/domain/days';
+import { getDeviceDay, getDeviceTime } from '@/lib/device/deviceTime';
+import { getDeviceTimeZone } from '@/lib/device/locale';
 import { formatDay, formatTime } from '@/lib/domain/formatting';
+import { getInstant } from '@/lib/domain/timeZones';
 import { colors } from '@/theme/tokens';
 import { Button } from './Button';
 import type { DateTimeInputComponent } from './DateTimeInput.types';
 
-/** The pickers work on dates in the device's zone, which is how a string with no offset parses. */
+/** The native pickers show a `Date` in the device's current time zone. */
+function createDeviceDate(localDateTime: string): Date {
+  return new Date(getInstant(localDateTime, getDeviceTimeZone()));
+}
+
 const MODES = {
   date: {
     emptyLabel: 'Choose a date',
-    parseValue: (day: string) => new Date(`${day}T12:00:00`),
+    parseValue: (day: string) => createDeviceDate(`${day}T12:00`),
     serializeDate: (date: Date) => getDeviceDay(date.getTime()),
     formatValue: (day: string) => formatDay(day, 'shortDay'),
   },
   time: {
     emptyLabel: 'Choose a time',
     // A fixed day, because today may lack an hour when the clocks change.
-    parseValue: (time: string) => new Date(`2025-01-15T${time}:00`),
-    serializeDate: (date: Date) => date.toTimeString().slice(0, 5),
+    parseValue: (time: string) => createDeviceDate(`2025-01-15T${time}`),
+    serializeDate: (date: Date) => getDeviceTime(date.getTime()),
     formatValue: formatTime,
   },
 };
@@ -28,7 +34,7 @@ export const DateTimeInput: DateTimeInputComponent = ({ label, mode, value, onCh
   const pickerProps = {
     mode,
     value: value === null ? new Date() : parseValue(value),
-    maximumDate: maxDay === undefined ? undefined : new Date(`${maxDay}T23:59:59`),
+    maximumDate: maxDay === undefined ? undefined : createDeviceDate(`${maxDay}T23:59:59`),
     onValueChange: (_event: unknown, date: Date): void => onChange(serializeDate(date)),
   };
 

@@ -5,8 +5,10 @@ import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
-import { layout } from '@/theme/tokens';
 import type { KeyboardLayoutComponent } from './KeyboardLayout.types';
+
+/** Keeps a field's toolbar, suggestions or error visible below the caret. */
+const CARET_CLEARANCE = 136;
 
 export const KeyboardLayout: KeyboardLayoutComponent = ({
   isScrollable,
@@ -27,7 +29,7 @@ export const KeyboardLayout: KeyboardLayoutComponent = ({
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + layout.screenPadding}
+        bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
         contentContainerStyle={{ flexGrow: 1 }}

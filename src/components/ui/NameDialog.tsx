@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { useAction } from '@/lib/hooks/useAction';
 import { nameSchema } from '@/lib/schemas/common';
 import { Button } from './Button';

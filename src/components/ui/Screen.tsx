@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { navigateBack } from '@/lib/device/navigation';
+import { useLayout } from '@/lib/hooks/useLayout';
 import { useConnectionStore } from '@/lib/stores/connectionStore';
 import { ArrowLeftIcon, CloudOffIcon } from '@/theme/icons';
 import { CappedText } from './CappedText';
@@ -47,9 +48,10 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { isWide } = useLayout();
   const isTab = parentPath === undefined;
-  // Under a tab's screen, the tab bar clears the home indicator.
-  const bottomInset = isTab ? 0 : insets.bottom;
+  // Under a tab's screen, the tab bar clears the home indicator. Wide screens have no tab bar.
+  const bottomInset = isTab && !isWide ? 0 : insets.bottom;
 
   return (
     <View

@@ -106,6 +106,6 @@ export function requestPasswordReset(email: string): Promise<void> {
   return withTimeout(sendPasswordResetEmail(getAppConfig().auth, normalizeEmail(email)));
 }
 
-export function endLogin(): Promise<void> {
+export function signOutOfFirebase(): Promise<void> {
   return signOut(getAppConfig().auth);
 }

@@ -1,10 +1,12 @@
 import { where, type QueryConstraint } from 'firebase/firestore';
-import { AppError } from '@/lib/domain/errors';
+import { AppError, getErrorCode } from '@/lib/domain/errors';
 import type { ExportSource, PageListener } from '@/lib/export/types';
 import type { CollectionName, DocumentOf } from '@/lib/schemas/collections';
 import { fetchDocument, fetchPage, type Page, type PageCursor } from './documents';
 
 const PAGE_SIZE = 250;
+/** Used after a timeout: a page of long notes can be too large for a slow connection. */
+const REDUCED_PAGE_SIZE = 15;
 
 /** Pages by document id, so a moment that is re-dated meanwhile is neither skipped nor repeated. */
 async function fetchAllPages<Name extends CollectionName>(
@@ -12,15 +14,21 @@ async function fetchAllPages<Name extends CollectionName>(
   constraints: QueryConstraint[],
   onPage: PageListener,
 ): Promise<DocumentOf<Name>[]> {
+  let pageSize = PAGE_SIZE;
+  async function fetchNextPage(cursor: PageCursor | null): Promise<Page<DocumentOf<Name>>> {
+    try {
+      return await fetchPage(collectionName, constraints, pageSize, cursor);
+    } catch (error) {
+      if (getErrorCode(error) !== 'unreachable' || pageSize === REDUCED_PAGE_SIZE) throw error;
+      pageSize = REDUCED_PAGE_SIZE;
+      return fetchNextPage(cursor);
+    }
+  }
+
   const documents: DocumentOf<Name>[] = [];
   let cursor: PageCursor | null = null;
   do {
-    const page: Page<DocumentOf<Name>> = await fetchPage(
-      collectionName,
-      constraints,
-      PAGE_SIZE,
-      cursor,
-    );
+    const page: Page<DocumentOf<Name>> = await fetchNextPage(cursor);
     documents.push(...page.items);
     onPage(collectionName, page.items.length);
     cursor = page.nextCursor;

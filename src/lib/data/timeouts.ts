@@ -3,7 +3,7 @@ import { AppError } from '@/lib/domain/errors';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
 
-/** On a link that is up but silent, the Firebase SDKs wait for a minute or forever. */
+/** On a stalled connection, the Firebase SDKs wait for a minute or forever. */
 export function withTimeout<Result>(request: Promise<Result>): Promise<Result> {
   return pTimeout(request, {
     milliseconds: REQUEST_TIMEOUT_MS,

@@ -23,7 +23,7 @@ async function applySubmission(
   const reference = getReference('moments', draft.id, client);
   const storedMoment = parseDocument('moments', await transaction.get(reference));
   if (storedMoment?.revision === revision) return true;
-  // On a silent link the read above can return long after its timeout, and after a discard.
+  // On a stalled connection the read above can return long after its timeout, and after a discard.
   if (!(await isSubmissionCurrent())) return false;
   if (!storedMoment && draft.baseRevision !== null) throw new AppError('moment-deleted');
   if (
@@ -106,14 +106,14 @@ export async function writeMoment(
       applySubmission(client, transaction, draft, isSubmissionCurrent),
     );
   const isStored = await attemptWrite()
-    // Rules also refuse a write when a delayed earlier attempt lands between its read and commit.
+    // Rules also refuse a write when a delayed earlier attempt commits between its read and commit.
     .catch(handleDenial(attemptWrite))
     .catch(
       handleDenial(async () => {
         throw new AppError(await explainDenial(client, draft));
       }),
     );
-  // A transaction bypasses open listeners. This read updates them before the pending card goes.
+  // A transaction bypasses open listeners. This read updates them before the draft is removed.
   if (isStored) await fetchDocument('moments', draft.id, client).catch(() => null);
   return isStored;
 }

@@ -1,7 +1,16 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Sharing } from './sharing.types';
+
+function getSharedDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
+async function removeSharedFiles(): Promise<void> {
+  const directory = getSharedDirectory();
+  if (directory.exists) directory.delete();
+}
 
 export const sharing: Sharing = {
   shareLink: async (message, url) => {
@@ -10,11 +19,14 @@ export const sharing: Sharing = {
     return action === Share.dismissedAction ? 'cancelled' : 'shared';
   },
   shareFile: async (uri, fileName, mimeType) => {
-    const namedFile = new File(Paths.cache, fileName);
+    const directory = getSharedDirectory();
+    directory.create({ idempotent: true });
+    const namedFile = new File(directory, fileName);
     if (namedFile.exists) namedFile.delete();
     if (uri.startsWith('file:')) await new File(uri).copy(namedFile);
     else await File.downloadFileAsync(uri, namedFile);
     await shareAsync(namedFile.uri, { mimeType });
     return 'shared';
   },
+  removeSharedFiles,
 };

@@ -5,4 +5,6 @@ export interface Sharing {
   shareLink(message: string, url: string): Promise<ShareOutcome>;
   /** `uri` is a download URL, a file URI on phones, or a data or object URL on the web. */
   shareFile(uri: string, fileName: string, mimeType: string): Promise<ShareOutcome>;
+  /** Deletes the copies that `shareFile` keeps for the receiving app to read. */
+  removeSharedFiles(): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import { AppError } from '@/lib/domain/errors';
 import type { ShareOutcome, Sharing } from './sharing.types';
 
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
@@ -13,13 +14,22 @@ async function openShareSheet(data: ShareData): Promise<ShareOutcome | null> {
   }
 }
 
+async function fetchBlob(uri: string): Promise<Blob> {
+  const response = await fetch(uri).catch((cause) => {
+    throw new AppError('unreachable', 'Fetching the file to share failed', { cause });
+  });
+  if (!response.ok)
+    throw new AppError('no-access', `The file to share returned status ${response.status}`);
+  return response.blob();
+}
+
 export const sharing: Sharing = {
   shareLink: async (message, url) => {
     const outcome = await openShareSheet({ text: message, url });
     return outcome ?? ((await setStringAsync(url)) ? 'copied' : 'cancelled');
   },
   shareFile: async (uri, fileName, mimeType) => {
-    const blob = await (await fetch(uri)).blob();
+    const blob = await fetchBlob(uri);
     const outcome = await openShareSheet({
       files: [new File([blob], fileName, { type: mimeType })],
     });
@@ -30,4 +40,6 @@ export const sharing: Sharing = {
     setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_URL_LIFETIME_MS);
     return 'downloaded';
   },
+  // A browser shares from memory.
+  removeSharedFiles: async () => undefined,
 };

@@ -44,9 +44,3 @@ export function getYear(dayOrMonth: string): number {
 export function getWeekday(day: string): number {
   return convertDayToUtcDate(day).getUTCDay();
 }
-
-/** The day that contains `instant` in the device's time zone. */
-export function getDeviceDay(instant: number): string {
-  const offsetMs = new Date(instant).getTimezoneOffset() * 60_000;
-  return new Date(instant - offsetMs).toISOString().slice(0, 10);
-}

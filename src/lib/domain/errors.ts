@@ -63,6 +63,7 @@ const ERROR_MESSAGES = {
   'file-empty': 'That file is empty.',
   'file-unsupported': "That file isn't a photo or video that Heartwood can read.",
   'file-missing': 'A photo or video is no longer on this device. Remove it and add it again.',
+  'file-not-added': "A photo or video wasn't added. Check it, then save again.",
   'photo-only': 'Choose a photo here, not a video.',
   'photo-damaged': 'That photo is cut off or damaged.',
   'photo-too-large': 'A photo can be up to 100 MB.',

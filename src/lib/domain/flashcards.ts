@@ -18,7 +18,7 @@ export const GRADES: { grade: Grade; label: string }[] = [
   { grade: Rating.Easy, label: 'Easy' },
 ];
 
-/** A forgotten card is due in a minute. Cards due this soon return in the same sitting. */
+/** A forgotten card is due in a minute. Cards due this soon return in the same session. */
 const LOOKAHEAD_MS = 2 * 60_000;
 
 /** Within the range of a Firestore timestamp. */

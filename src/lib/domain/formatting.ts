@@ -43,10 +43,6 @@ export function formatTime(time: string): string {
   return formatUtcDate(new Date(`1970-01-01T${time}:00Z`), 'time');
 }
 
-export function formatDeviceTime(instant: number): string {
-  return formatTime(new Date(instant).toTimeString().slice(0, 5));
-}
-
 export function formatRelativeDay(day: string, today: string): string {
   const ageInDays = countDaysBetween(day, today);
   if (ageInDays === 0) return 'Today';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { idSchema, nameSchema, timeZoneSchema } from '@/lib/schemas/common';
 import { inviteTokenSchema } from '@/lib/schemas/invite';
 import { LIMITS } from '@/lib/schemas/limits';

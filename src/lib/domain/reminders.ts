@@ -1,4 +1,5 @@
-import { addDays, getDeviceDay, getWeekday } from './days';
+import { addDays, getWeekday } from './days';
+import { getInstant, getLocalDay } from './timeZones';
 
 export interface Reminder {
   /** 0 is Sunday. */
@@ -22,14 +23,17 @@ export interface ReminderOccurrence {
 /** iOS keeps only this many pending notifications for an app. */
 const MAX_PENDING_REMINDERS = 64;
 
-function listOccurrencesOnDay(reminders: FixationReminder[], day: string): ReminderOccurrence[] {
+function listOccurrencesOnDay(
+  reminders: FixationReminder[],
+  day: string,
+  timeZone: string,
+): ReminderOccurrence[] {
   return reminders
     .filter(({ weekdays }) => weekdays.includes(getWeekday(day)))
     .map(({ fixationId, title, time }) => ({
       fixationId,
       title,
-      // A date and time with no offset parses in the device's time zone.
-      dueAt: Date.parse(`${day}T${time}:00`),
+      dueAt: getInstant(`${day}T${time}`, timeZone),
     }))
     .sort((first, second) => first.dueAt - second.dueAt);
 }
@@ -38,15 +42,16 @@ function listOccurrencesOnDay(reminders: FixationReminder[], day: string): Remin
 export function listUpcomingOccurrences(
   reminders: FixationReminder[],
   now: number,
+  timeZone: string,
 ): ReminderOccurrence[] {
   if (reminders.every(({ weekdays }) => weekdays.length === 0)) return [];
-  const today = getDeviceDay(now);
+  const today = getLocalDay(now, timeZone);
   const unloggedReminders = reminders.filter(({ hasLoggedToday }) => !hasLoggedToday);
-  const occurrences = listOccurrencesOnDay(unloggedReminders, today).filter(
+  const occurrences = listOccurrencesOnDay(unloggedReminders, today, timeZone).filter(
     ({ dueAt }) => dueAt > now,
   );
   for (let dayOffset = 1; occurrences.length < MAX_PENDING_REMINDERS; dayOffset += 1) {
-    occurrences.push(...listOccurrencesOnDay(reminders, addDays(today, dayOffset)));
+    occurrences.push(...listOccurrencesOnDay(reminders, addDays(today, dayOffset), timeZone));
   }
   return occurrences.slice(0, MAX_PENDING_REMINDERS);
 }

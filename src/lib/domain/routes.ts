@@ -18,5 +18,6 @@ export const routes = {
   referral: (referralCode: string): string => `/sign-up?referral=${referralCode}`,
   plans: (reason: string): string => `/plans?reason=${reason}`,
   fixationSearch: (fixationId: string): string => `/search?fixationId=${fixationId}`,
-  tagSearch: (tag: string): string => `/search?tag=${encodeURIComponent(tag)}`,
+  tagSearch: (tag: string, fixationId?: string): string =>
+    `/search?tag=${encodeURIComponent(tag)}${fixationId ? `&fixationId=${fixationId}` : ''}`,
 };

@@ -37,6 +37,10 @@ export function getLocalDateTime(instant: number, timeZone: string): string {
     .slice(0, 16);
 }
 
+export function getLocalDay(instant: number, timeZone: string): string {
+  return getLocalDateTime(instant, timeZone).slice(0, 10);
+}
+
 /** The author's wall-clock time, as `HH:mm`. */
 export function getLocalTime({ occurredAt, timeZone }: Occurrence): string {
   return getLocalDateTime(occurredAt, timeZone).slice(-5);
@@ -49,5 +53,5 @@ export function getInstant(localDateTime: string, timeZone: string): number {
 }
 
 export function createOccurrence(occurredAt: number, timeZone: string): Occurrence {
-  return { occurredAt, timeZone, day: getLocalDateTime(occurredAt, timeZone).slice(0, 10) };
+  return { occurredAt, timeZone, day: getLocalDay(occurredAt, timeZone) };
 }

@@ -1,5 +1,5 @@
+import { getDeviceDay } from '@/lib/device/deviceTime';
 import type { ExportFile } from '@/lib/device/exportStorage.types';
-import { getDeviceDay } from '@/lib/domain/days';
 import { throwIfAborted } from './cancellation';
 import { isTransient } from './download';
 import { createManifestFile } from './manifest';

@@ -32,7 +32,7 @@ export function isTransient(reason: MissingReason): boolean {
 /** Resolves to the `RANGE_BYTES` bytes from `offset`, or fewer at the end of the file. */
 export type RangeReader = (offset: number) => Promise<Uint8Array<ArrayBuffer>>;
 
-/** The timeout applies to each chunk, so a slow link passes and a silent one fails. */
+/** The timeout applies to each chunk, so a slow connection passes and a stalled one fails. */
 async function readBody(
   body: ReadableStream<Uint8Array>,
   expectedBytes: number,

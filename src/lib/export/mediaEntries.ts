@@ -1,6 +1,6 @@
+import { getDeviceDay } from '@/lib/device/deviceTime';
 import { getFileName } from '@/lib/device/media/fileNames';
 import { deduplicateById } from '@/lib/domain/arrays';
-import { getDeviceDay } from '@/lib/domain/days';
 import { listMediaRefs, readFields } from '@/lib/domain/fields';
 import { formatDay } from '@/lib/domain/formatting';
 import type { Media } from '@/lib/schemas/media';

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { updateProfile } from '@/lib/data/users';
 import { getDeviceTimeZone } from '@/lib/device/locale';
-import { isQueued } from '@/lib/domain/drafts';
+import { isQueued, listSentDrafts } from '@/lib/domain/drafts';
 import { getOutbox } from '@/lib/outbox/deviceOutbox';
-import { registerForPush, unregisterFromPush } from '@/lib/session/pushRegistration';
+import { registerForPush } from '@/lib/session/pushRegistration';
 import { runOutbox } from '@/lib/session/runOutbox';
 import { syncJournal } from '@/lib/session/syncJournal';
 import { useConnectionStore, useIsSynced } from '@/lib/stores/connectionStore';
@@ -18,13 +18,15 @@ export function useAccountSync(userId: string): void {
 
   useEffect(() => syncJournal(userId), [userId, syncAttempt]);
   useEffect(() => runOutbox(userId), [userId]);
-  useEffect(() => () => void unregisterFromPush(), [userId]);
 
   useEffect(
     () =>
       getOutbox(userId).drafts.subscribe(({ items }, previousState) => {
         const hasDrained = !items.some(isQueued) && previousState.items.some(isQueued);
-        if (hasDrained) invalidateMomentScans();
+        const hasSentEdit = listSentDrafts(previousState.items, items).some(
+          ({ baseRevision }) => baseRevision !== null,
+        );
+        if (hasDrained || hasSentEdit) invalidateMomentScans();
       }),
     [userId],
   );

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { AppError, getErrorCode } from '@/lib/domain/errors';
-import { verifyConnection } from '@/lib/session/verifyConnection';
+import { reconnectIfUnreachable } from '@/lib/session/reconnectIfUnreachable';
 import { useConnectionStore } from '@/lib/stores/connectionStore';
 import { showErrorToast } from '@/lib/stores/toasts';
 
@@ -33,7 +33,7 @@ export function useAction<Input = void, Result = void>(
     },
     onError: (failure) => {
       if (getErrorCode(failure) === 'unknown') console.error(failure);
-      verifyConnection(getErrorCode(failure));
+      reconnectIfUnreachable(getErrorCode(failure));
       if (!hasInlineError) showErrorToast(failure);
     },
   });

@@ -5,7 +5,7 @@ import { createExporter, type ExportPart } from '@/lib/export/createExporter';
 import { createTemporaryFile, removeAbandonedFiles } from '@/lib/export/temporaryFiles';
 import type { ExportProgress, ExportScope, ExportServices } from '@/lib/export/types';
 import { requireMediaStore } from '@/lib/services/appConfig';
-import { verifyConnection } from '@/lib/session/verifyConnection';
+import { reconnectIfUnreachable } from '@/lib/session/reconnectIfUnreachable';
 import { useConnectionStore } from '@/lib/stores/connectionStore';
 import { useAction, type Action } from './useAction';
 
@@ -60,7 +60,7 @@ export function useExport(scope: ExportScope): ExportControls {
       // Stops the reads and downloads that were running beside the one that failed.
       controller.abort();
       if (getErrorCode(error) === 'unknown') console.error(error);
-      verifyConnection(getErrorCode(error));
+      reconnectIfUnreachable(getErrorCode(error));
       setState({ status: 'idle', partNumber, error });
     }
   }

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { getErrorCode } from '@/lib/domain/errors';
-import { verifyConnection } from '@/lib/session/verifyConnection';
+import { reconnectIfUnreachable } from '@/lib/session/reconnectIfUnreachable';
 import { useConnectionStore } from '@/lib/stores/connectionStore';
 import { OFFLINE_ERROR } from './useSyncError';
 
@@ -22,7 +22,7 @@ export function useLoadError(sourceKey: string, isWaiting: boolean): LoadError {
   const reportError = useCallback(
     (error: unknown) => {
       setFailure(error === null ? null : { sourceKey, error });
-      verifyConnection(getErrorCode(error));
+      reconnectIfUnreachable(getErrorCode(error));
     },
     [sourceKey],
   );

@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import type { MomentScan, ScanPage } from '@/lib/data/momentScans';
@@ -22,6 +22,23 @@ export interface ScannedMoments {
 /** Marks every scan as stale, after the user has changed or deleted a moment. */
 export function invalidateMomentScans(): void {
   void queryClient.invalidateQueries({ queryKey: [SCAN_KEY] }, { cancelRefetch: false });
+}
+
+/** Replaces the older copies of `moment` in cached scans, which costs no reads. */
+export function updateMomentInScans(moment: Moment): void {
+  const updatePage = (page: ScanPage): ScanPage => ({
+    ...page,
+    moments: page.moments.map((other) => (other.id === moment.id ? moment : other)),
+  });
+  for (const { queryKey, state } of queryClient.getQueryCache().findAll({ queryKey: [SCAN_KEY] })) {
+    // Writing to an invalidated scan would mark it as valid again.
+    if (state.isInvalidated) continue;
+    queryClient.setQueryData<InfiniteData<ScanPage>>(
+      queryKey,
+      (data) => data && { ...data, pages: data.pages.map(updatePage) },
+      { updatedAt: state.dataUpdatedAt },
+    );
+  }
 }
 
 /**

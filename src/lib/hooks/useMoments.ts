@@ -8,7 +8,7 @@ import type { Moment } from '@/lib/schemas/moment';
 import { queryClient } from '@/lib/stores/queryClient';
 import { cacheMoments, useRecentMomentsStore } from '@/lib/stores/recentMomentsStore';
 import { useLiveValue } from './useLiveValue';
-import { invalidateMomentScans } from './useMomentScan';
+import { invalidateMomentScans, updateMomentInScans } from './useMomentScan';
 import { useDraft, useDrafts } from './useOutbox';
 import { usePagedList, type PagedList } from './usePagedList';
 
@@ -35,7 +35,7 @@ export function useMoments(fixation: Fixation): PagedList<Moment> {
 }
 
 /** Lets the moment's page draw at once with what a list has already loaded. */
-export function primeMoment(moment: Moment): void {
+export function cacheMomentQuery(moment: Moment): void {
   queryClient.setQueryData(createDocumentSource('moments', moment.id).key, moment);
 }
 
@@ -68,6 +68,11 @@ export function useMoment(momentId: string): MomentState {
       .flatMap(({ moments }) => moments)
       .find(({ id }) => id === momentId),
   );
+
+  // Otherwise Calendar and Search would show old reaction and comment counts after Back.
+  useEffect(() => {
+    if (value) updateMomentInScans(value);
+  }, [value]);
 
   const lastKnownMoment = value === undefined ? cachedMoment : value;
   const storedMoment = error && getErrorCode(error) === 'no-access' ? null : lastKnownMoment;

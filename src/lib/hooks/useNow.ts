@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { getDeviceDay } from '@/lib/domain/days';
+import { getDeviceDay } from '@/lib/device/deviceTime';
 
 /** The current time, refreshed every `intervalMs` and when the app returns to the foreground. */
 export function useNow(intervalMs = 60_000): number {

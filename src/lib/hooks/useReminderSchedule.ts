@@ -32,7 +32,7 @@ function useActiveReminders(today: string): FixationReminder[] {
   });
 }
 
-/** Keeps the system's pending notifications in step with the signed-in user's reminders. */
+/** Synchronizes the system's pending notifications with the signed-in user's reminders. */
 export function useReminderSchedule(): void {
   const today = useToday();
   const drafts = useDrafts();
@@ -55,7 +55,7 @@ export function useReminderSchedule(): void {
 
   const updateSchedule = useEffectEvent(() => {
     replaceScheduledReminders(
-      listUpcomingOccurrences(hasPermission ? reminders : [], Date.now()),
+      listUpcomingOccurrences(hasPermission ? reminders : [], Date.now(), getDeviceTimeZone()),
     ).catch((error) => console.warn('Scheduling reminders failed', error));
   });
   const scheduleKey = JSON.stringify([reminders, hasPermission, today, getDeviceTimeZone()]);

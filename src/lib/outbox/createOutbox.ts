@@ -9,6 +9,7 @@ import { createDraftActions, type DraftActions } from './draftActions';
 import { createDraftQueue } from './draftQueue';
 import { createPostActions, type PostActions } from './postActions';
 import { createRecordStore, type RecordState } from './recordStore';
+import { releaseFiles } from './releaseFiles';
 import { removeOrphanFiles } from './removeOrphanFiles';
 import type { OutboxDependencies, SendStates } from './types';
 import { uploadFiles } from './uploadFiles';
@@ -94,8 +95,14 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
     erase: async () => {
       await loaded;
       close();
+      const reservedFileIds = [
+        ...drafts.state.getState().items.flatMap((draft) => draft.reservedFileIds),
+        ...posts.state.getState().items.flatMap(({ files }) => files.map(({ id }) => id)),
+      ];
       await Promise.all([drafts.removeAll(), posts.removeAll()]);
       await removeOrphanFiles(dependencies, Infinity);
+      // If this fails, the server's sweep of unattached files releases them later.
+      await releaseFiles(dependencies.backend, reservedFileIds).catch(() => undefined);
     },
   };
 }

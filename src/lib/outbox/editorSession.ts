@@ -84,7 +84,7 @@ export async function openEditorSession(
     });
   }
 
-  function countPreparation(addedCount: number, finishedCount: number): void {
+  function updatePreparationCounts(addedCount: number, finishedCount: number): void {
     const totalCount = state.getState().preparation.totalCount + addedCount;
     const doneCount = state.getState().preparation.doneCount + finishedCount;
     state.setState({
@@ -118,7 +118,7 @@ export async function openEditorSession(
     state.setState({ fileErrors: {} });
     if (acceptedFiles.length < files.length)
       reportFileError(logTypeId, describeErrorCode('too-many-media'));
-    countPreparation(acceptedFiles.length, 0);
+    updatePreparationCounts(acceptedFiles.length, 0);
 
     for (const file of acceptedFiles) {
       // Files are prepared in parallel, and attached in the order in which they were picked.
@@ -126,7 +126,7 @@ export async function openEditorSession(
       fileQueue = Promise.allSettled([fileQueue, preparedMedia])
         .then(async () => attachMedia(logTypeId, await preparedMedia))
         .catch((error) => reportFileError(logTypeId, `${file.name}: ${describeError(error)}`))
-        .finally(() => countPreparation(0, 1));
+        .finally(() => updatePreparationCounts(0, 1));
     }
   }
 
@@ -134,7 +134,10 @@ export async function openEditorSession(
     const { fileErrors } = state.getState();
     while (state.getState().preparation.totalCount > 0) await fileQueue;
     // A file that failed during the wait has an error that the user has not seen yet.
-    if (state.getState().fileErrors !== fileErrors) return 'invalid';
+    if (state.getState().fileErrors !== fileErrors) {
+      state.setState({ formErrors: { fields: {}, summary: describeErrorCode('file-not-added') } });
+      return 'invalid';
+    }
 
     const { content, errors } = parseCurrentForm();
     state.setState({ formErrors: errors });

@@ -1,6 +1,6 @@
-import type { ZodType } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AppError } from '@/lib/domain/errors';
+import type { Schema } from '@/lib/schemas/common';
 import type { OutboxDependencies } from './types';
 
 export interface RecordState<Item> {
@@ -35,7 +35,7 @@ export function isRecordKey(key: string): boolean {
 export function createRecordStore<Item extends { id: string }>(
   { userId, storage, locks }: OutboxDependencies,
   typeName: (typeof RECORD_TYPES)[number],
-  schema: ZodType<Item>,
+  schema: Schema<Item>,
 ): RecordStore<Item> {
   const keyPrefix = `${typeName}:${userId}:`;
   const state = createStore<RecordState<Item>>(() => ({

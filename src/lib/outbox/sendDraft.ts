@@ -1,11 +1,10 @@
-import { splitIntoChunks } from '@/lib/domain/arrays';
 import { listFileIds } from '@/lib/domain/documentIds';
 import { isFinished, type SubmittedDraft } from '@/lib/domain/drafts';
 import { getErrorCode, type ErrorCode } from '@/lib/domain/errors';
 import { listMediaRefs, readFields } from '@/lib/domain/fields';
-import { MAX_FILES_PER_REQUEST } from '@/lib/domain/operations';
 import type { Draft } from '@/lib/schemas/draft';
 import type { RecordStore } from './recordStore';
+import { releaseFiles } from './releaseFiles';
 import type { OutboxDependencies } from './types';
 import { uploadFiles } from './uploadFiles';
 
@@ -29,6 +28,12 @@ async function deliverSubmission(
     listFileIds(id),
   );
   const files = draft.files.filter(({ id }) => usedFileIds.includes(id));
+  const isSubmissionCurrent = async (): Promise<boolean> =>
+    (await drafts.read(draft.id))?.submission?.revision === revision;
+
+  // Otherwise a file that the author has replaced would count against the quota for this upload.
+  const unusedFileIds = draft.reservedFileIds.filter((id) => !usedFileIds.includes(id));
+  await releaseFiles(dependencies.backend, unusedFileIds);
 
   if (files.some(({ id }) => !draft.reservedFileIds.includes(id))) {
     // Recorded before the request, so that a reservation whose reply is lost is still released.
@@ -48,11 +53,10 @@ async function deliverSubmission(
       readFile: dependencies.fileStore.readFile,
       attemptedFileIds: [...draft.reservedFileIds, ...draft.sentFileIds],
       onProgress,
+      isCancelled: async () => !(await isSubmissionCurrent()),
     },
   );
 
-  const isSubmissionCurrent = async (): Promise<boolean> =>
-    (await drafts.read(draft.id))?.submission?.revision === revision;
   if (!(await dependencies.backend.writeMoment(draft, isSubmissionCurrent))) return;
 
   await drafts.update(
@@ -95,9 +99,7 @@ export async function cleanUpDraft(
   drafts: RecordStore<Draft>,
   draft: Draft,
 ): Promise<void> {
-  for (const fileIds of splitIntoChunks(draft.reservedFileIds, MAX_FILES_PER_REQUEST)) {
-    await backend.releaseMedia(fileIds);
-  }
+  await releaseFiles(backend, draft.reservedFileIds);
   const localFileIds = draft.files.map(({ id }) => id);
   await fileStore.removeFiles(localFileIds);
   await drafts.update(draft.id, (current) => {

@@ -1,3 +1,4 @@
+import { withTimeout } from '@/lib/data/timeouts';
 import { AppError } from '@/lib/domain/errors';
 import { sumNumbers } from '@/lib/domain/numbers';
 import type { OperationInput } from '@/lib/domain/operations';
@@ -9,10 +10,12 @@ interface UploadOptions {
   /** Files that an earlier attempt may have uploaded. */
   attemptedFileIds?: string[];
   onProgress?(fraction: number): void;
+  /** Checked before each file. */
+  isCancelled?(): Promise<boolean>;
 }
 
 function isUploaded(mediaStore: MediaStore, fileId: string): Promise<boolean> {
-  return mediaStore.getUrl(fileId).then(
+  return withTimeout(mediaStore.getUrl(fileId)).then(
     () => true,
     () => false,
   );
@@ -22,7 +25,7 @@ function isUploaded(mediaStore: MediaStore, fileId: string): Promise<boolean> {
 export async function uploadFiles(
   { backend, mediaStore }: Pick<OutboxDependencies, 'backend' | 'mediaStore'>,
   reservation: OperationInput<'reserveMedia'>,
-  { readFile, attemptedFileIds = [], onProgress }: UploadOptions,
+  { readFile, attemptedFileIds = [], onProgress, isCancelled }: UploadOptions,
 ): Promise<void> {
   if (reservation.files.length === 0) return;
   if (!mediaStore) throw new AppError('media-unavailable');
@@ -31,6 +34,7 @@ export async function uploadFiles(
   const totalBytes = sumNumbers(reservation.files.map(({ bytes }) => bytes));
   let uploadedBytes = 0;
   for (const { id, contentType, bytes } of reservation.files) {
+    if (await isCancelled?.()) return;
     if (!(attemptedFileIds.includes(id) && (await isUploaded(mediaStore, id)))) {
       const source = await readFile(id);
       if (source === null) throw new AppError('file-missing', `No local file for fileId ${id}`);

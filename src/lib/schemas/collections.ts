@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import type * as z from 'zod/v3';
 import { commentSchema } from './comment';
 import { deliverySchema } from './delivery';
 import { fixationSchema } from './fixation';

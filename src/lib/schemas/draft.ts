@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { idSchema } from './common';
 import { logTypeSchema } from './logType';
 import { mediaFileSchema } from './media';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { idSchema, monthSchema } from './common';
 
 export const highlightSchema = z.object({

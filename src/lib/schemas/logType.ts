@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { idSchema, nameSchema } from './common';
 
 export const logKindSchema = z.enum([
@@ -21,7 +21,7 @@ export const logTypeSchema = z.object({
   label: nameSchema,
   /** Parsed by the `configSchema` of the module for `kind`. */
   config: z.record(z.string(), z.unknown()),
-  order: z.int().nonnegative(),
+  order: z.number().int().nonnegative(),
   /** A removed log type is hidden from new moments and still labels the values of old ones. */
   removed: z.boolean(),
 });

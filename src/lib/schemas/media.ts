@@ -1,9 +1,9 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { idSchema, instantSchema } from './common';
 import { LIMITS } from './limits';
 
 const mediaKindSchema = z.enum(['photo', 'video']);
-const pixelCountSchema = z.int().positive().max(100_000);
+const pixelCountSchema = z.number().int().positive().max(100_000);
 
 /** What a list needs to draw a photo or video without reading its `media` document. */
 export const mediaRefSchema = z.object({
@@ -12,9 +12,9 @@ export const mediaRefSchema = z.object({
   kind: mediaKindSchema,
   width: pixelCountSchema,
   height: pixelCountSchema,
-  durationSec: z.number().nonnegative().nullable(),
+  durationSec: z.number().finite().nonnegative().nullable(),
   /** A base64 ThumbHash, drawn while the thumbnail loads. */
-  placeholder: z.base64().max(64).nullable(),
+  placeholder: z.string().base64().max(64).nullable(),
 });
 export type MediaRef = z.infer<typeof mediaRefSchema>;
 
@@ -23,7 +23,7 @@ export const mediaFileSchema = z.object({
   id: idSchema,
   kind: mediaKindSchema,
   contentType: z.enum(['image/jpeg', 'video/mp4', 'video/quicktime', 'video/webm']),
-  bytes: z.int().positive().max(LIMITS.videoBytes),
+  bytes: z.number().int().positive().max(LIMITS.videoBytes),
   width: pixelCountSchema,
   height: pixelCountSchema,
   durationSec: z.number().nonnegative().max(LIMITS.videoSeconds).nullable(),

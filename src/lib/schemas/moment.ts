@@ -1,5 +1,5 @@
-import * as z from 'zod';
-import { daySchema, idSchema, instantSchema, timeZoneSchema } from './common';
+import * as z from 'zod/v3';
+import { daySchema, hasMaxCharacters, idSchema, instantSchema, timeZoneSchema } from './common';
 import { LIMITS } from './limits';
 
 /** When a moment happened. `day` is the author's local day, and every member sees that day. */
@@ -14,7 +14,9 @@ export type Occurrence = z.infer<typeof occurrenceSchema>;
 export const momentContentSchema = occurrenceSchema.extend({
   /** Keyed by log type id. Each value is parsed by the `valueSchema` of its kind. */
   values: z.record(z.string(), z.unknown()),
-  tags: z.array(z.string().min(1).max(LIMITS.tagLength)).max(LIMITS.tagsPerMoment),
+  tags: z
+    .array(z.string().min(1).refine(hasMaxCharacters(LIMITS.tagLength)))
+    .max(LIMITS.tagsPerMoment),
 });
 export type MomentContent = z.infer<typeof momentContentSchema>;
 

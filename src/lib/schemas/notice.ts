@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { idSchema, instantSchema } from './common';
 
 /** Tells the owner `userId` that `guestId` could not join because the fixation is full. */

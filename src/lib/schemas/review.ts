@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { idSchema, instantSchema } from './common';
 
 /** The FSRS state of one flashcard. Instants are epoch milliseconds. */
@@ -12,7 +12,7 @@ const cardScheduleSchema = z.object({
   learning_steps: z.number(),
   reps: z.number(),
   lapses: z.number(),
-  state: z.int().min(0).max(3),
+  state: z.number().int().min(0).max(3),
 });
 export type CardSchedule = z.infer<typeof cardScheduleSchema>;
 

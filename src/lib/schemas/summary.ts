@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { daySchema, idSchema } from './common';
 
 /** A key whose count reaches zero is removed. */

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { idSchema, instantSchema, monthSchema, timeZoneSchema } from './common';
 
 export const planSchema = z.enum(['free', 'hobby', 'enthusiast', 'pro']);

@@ -14,7 +14,10 @@ export interface UploadFile {
  * an `AppError`, and must pass `tests/contracts/mediaStore.contract.ts`.
  */
 export interface MediaStore {
-  /** Idempotent. `onProgress` receives the fraction sent, from 0 to 1. */
+  /**
+   * Idempotent. `onProgress` receives the fraction sent, from 0 to 1. A stalled upload must abort
+   * and reject with the code `upload-failed`, because the send queue waits for it.
+   */
   upload(file: UploadFile, onProgress: (fraction: number) => void): Promise<void>;
   /** Resolves to a URL that needs no headers, serves ranges and lasts 15 minutes or more. */
   getUrl(id: string): Promise<string>;

@@ -14,12 +14,14 @@ export interface PushPayload {
 }
 
 /**
- * Push notifications. The app calls `register` and the functions call the rest. An adapter must
- * pass `tests/contracts/pushService.contract.ts`.
+ * Push notifications. The app calls `register` and `unregister`, and the functions call the rest.
+ * An adapter must pass `tests/contracts/pushService.contract.ts`.
  */
 export interface PushService {
-  /** Registers this device for the signed-in user, and resolves to the function that undoes it. */
-  register(): Promise<() => Promise<void>>;
+  /** Registers this device for the signed-in user, replacing any other user's registration. */
+  register(): Promise<void>;
+  /** Ends this device's registration, if it has one. It must work signed out and after a restart. */
+  unregister(): Promise<void>;
   /**
    * Sends to every registered device of `userId`. A rejection makes a trigger retry for up to a
    * day, so a permanent failure, such as an expired device token, must resolve.

@@ -17,7 +17,7 @@ export interface AppConfig {
   signInProviders: SignInProvider[];
   mediaStore?: MediaStore;
   subscriptionService?: SubscriptionService;
-  pushService?: Pick<PushService, 'register'>;
+  pushService?: Pick<PushService, 'register' | 'unregister'>;
 }
 
 let appConfig: AppConfig | null = null;

@@ -1,18 +1,23 @@
+import pLimit from 'p-limit';
 import { withTimeout } from '@/lib/data/timeouts';
 import { getAppConfig } from '@/lib/services/appConfig';
+import { useSessionStore } from '@/lib/stores/sessionStore';
 
-let unregisterDevice: (() => Promise<void>) | undefined;
+/** In order, so that a slow `register` cannot complete after the `unregister` of a sign-out. */
+const enqueue = pLimit(1);
 
-/** A failure only costs notifications, and the next connection tries again. */
-export async function registerForPush(): Promise<void> {
-  unregisterDevice ??= await getAppConfig()
-    .pushService?.register()
-    .catch(() => undefined);
+/** Ignores a failure, because both callers run again on the next connection. */
+async function callPushService(methodName: 'register' | 'unregister'): Promise<void> {
+  const { pushService } = getAppConfig();
+  if (pushService)
+    await enqueue(() => withTimeout(pushService[methodName]()).catch(() => undefined));
 }
 
-/** Call this while the user is still signed in. It does not reject, so sign-out works offline. */
-export async function unregisterFromPush(): Promise<void> {
-  const request = unregisterDevice?.();
-  unregisterDevice = undefined;
-  if (request) await withTimeout(request).catch(() => undefined);
+export function registerForPush(): Promise<void> {
+  return callPushService('register');
+}
+
+/** A sign-out can happen offline, so this also runs at start and when the network changes. */
+export async function unregisterIfSignedOut(): Promise<void> {
+  if (!useSessionStore.getState().login) await callPushService('unregister');
 }

@@ -8,7 +8,7 @@ import { closeOutbox, getOutbox } from '@/lib/outbox/deviceOutbox';
 import { useConnectionStore } from '@/lib/stores/connectionStore';
 import { queryClient } from '@/lib/stores/queryClient';
 import { cacheSentDraft } from './cacheSentDraft';
-import { verifyConnection } from './verifyConnection';
+import { reconnectIfUnreachable } from './reconnectIfUnreachable';
 
 /** Sends queued work at start, on reconnect and on return to the app. */
 export function runOutbox(userId: string): Unsubscribe {
@@ -37,7 +37,7 @@ export function runOutbox(userId: string): Unsubscribe {
     outbox.sendStates.subscribe((states, previousStates) => {
       for (const [id, state] of Object.entries(states)) {
         if (state !== previousStates[id] && state?.status === 'failed')
-          verifyConnection(state.errorCode);
+          reconnectIfUnreachable(state.errorCode);
       }
     }),
   ];

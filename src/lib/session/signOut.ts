@@ -1,12 +1,12 @@
-import { endLogin } from '@/lib/data/auth';
+import { signOutOfFirebase } from '@/lib/data/auth';
 import { getOutbox } from '@/lib/outbox/deviceOutbox';
+import { removeComposerTexts } from '@/lib/stores/composerStore';
 import { useSessionStore } from '@/lib/stores/sessionStore';
-import { unregisterFromPush } from './pushRegistration';
 
 /** Signs out and removes the account's drafts. The change of login then clears its caches. */
 export async function signOutAndErase(userId: string): Promise<void> {
-  await unregisterFromPush();
   await getOutbox(userId).erase();
+  removeComposerTexts(userId);
   useSessionStore.setState({ pendingPath: null, pendingSignUp: null, referralCode: '' });
-  await endLogin();
+  await signOutOfFirebase();
 }

@@ -50,7 +50,7 @@ function storeFixations(fixations: Fixation[]): void {
 
 /** Keeps the journal and connection stores current until the returned function is called. */
 export function syncJournal(userId: string): Unsubscribe {
-  function followSource<Value>(
+  function subscribeToSource<Value>(
     source: LiveSource<Value>,
     onValue: (value: Value) => void,
   ): Unsubscribe {
@@ -63,18 +63,18 @@ export function syncJournal(userId: string): Unsubscribe {
   }
 
   const unsubscribes = [
-    followSource(createConnectionSource(userId), (isConnected) =>
+    subscribeToSource(createConnectionSource(userId), (isConnected) =>
       useConnectionStore.setState(
         isConnected ? { isOffline: false, syncError: null } : { isOffline: true },
       ),
     ),
-    followSource(createDocumentSource('users', userId), (user) => storeUser(userId, user)),
-    followSource(createDocumentSource('trees', userId), (tree) => updateJournal({ tree })),
-    followSource(createOwnMembershipsSource(userId), (memberships) =>
+    subscribeToSource(createDocumentSource('users', userId), (user) => storeUser(userId, user)),
+    subscribeToSource(createDocumentSource('trees', userId), (tree) => updateJournal({ tree })),
+    subscribeToSource(createOwnMembershipsSource(userId), (memberships) =>
       updateJournal({ memberships }),
     ),
-    followSource(createFixationsSource(userId), storeFixations),
-    followSource(createUserSummariesSource(userId), (userSummaries) =>
+    subscribeToSource(createFixationsSource(userId), storeFixations),
+    subscribeToSource(createUserSummariesSource(userId), (userSummaries) =>
       updateJournal({ userSummaries }),
     ),
   ];

@@ -55,7 +55,9 @@ test('a photo that does not fit on the disk is refused when it is picked', async
   await expect(getAttachedPhoto(page)).toBeHidden();
 });
 
-test('an unreadable draft costs no other, and stays until it is discarded', async ({ page }) => {
+test('an unreadable draft is kept beside the other drafts until it is discarded', async ({
+  page,
+}) => {
   const { account } = await openJournal(page);
   await getButton(page, '+ Log').click();
   await getField(page, 'Note').fill('Still readable');

@@ -19,11 +19,11 @@ function getUnreachableAlert(page) {
 }
 
 /** Holds every new backend request unanswered. The returned function lets them all through. */
-async function silenceLink(page) {
-  let restoreLink;
-  const restoration = new Promise((resolve) => (restoreLink = resolve));
+async function stallBackendRequests(page) {
+  let resumeRequests;
+  const restoration = new Promise((resolve) => (resumeRequests = resolve));
   await page.route(isBackendUrl, (route) => restoration.then(() => route.continue()));
-  return restoreLink;
+  return resumeRequests;
 }
 
 async function expectNoSpinner(page) {
@@ -66,12 +66,12 @@ test('offline, no screen keeps loading', async ({ page }) => {
   }
 });
 
-test.describe('on a silent link', () => {
+test.describe('on a stalled connection', () => {
   test.beforeEach(({ page }) => page.clock.install());
 
   test('a list and an action end with a message', async ({ page }) => {
     await openJournal(page);
-    await silenceLink(page);
+    await stallBackendRequests(page);
     await getButton(page, 'Invite').click();
     const request = page.waitForRequest(/\/api$/);
     await getButton(page, 'Create invite link').click();
@@ -90,14 +90,14 @@ test.describe('on a silent link', () => {
     const { fixation } = await openJournal(page);
     await page.getByRole('tab', { name: 'Chat' }).click();
     await expect(getText(page, 'No messages yet')).toBeVisible();
-    const restoreLink = await silenceLink(page);
+    const resumeRequests = await stallBackendRequests(page);
     await getField(page, 'Message').fill('Anyone there?');
     await getButton(page, 'Send').click();
     await expect(getField(page, 'Message')).toHaveValue('');
 
     await page.clock.fastForward(REQUEST_TIMEOUT_MS);
     await expect(getText(page, 'Not sent.')).toBeVisible();
-    restoreLink();
+    resumeRequests();
 
     await expect(getText(page, 'Not sent.')).toBeHidden();
     expect(await queryData('messages', 'fixationId', fixation.id)).toMatchObject([
@@ -109,7 +109,7 @@ test.describe('on a silent link', () => {
     page,
   }) => {
     const { fixation } = await openJournal(page);
-    const restoreLink = await silenceLink(page);
+    const resumeRequests = await stallBackendRequests(page);
     await logMoment(page, 'A mistake');
     await logMoment(page, 'Ferry at dawn');
     await expect(getText(page, 'Sending')).toHaveCount(2);
@@ -120,7 +120,7 @@ test.describe('on a silent link', () => {
     await expect(getText(page, '1 moment left to send')).toBeVisible();
     await page.clock.fastForward(REQUEST_TIMEOUT_MS);
     await expect(getText(page, 'Waiting to send')).toBeVisible();
-    restoreLink();
+    resumeRequests();
 
     await expectNoStoredDrafts(page);
     await expectStoredNotes(fixation, ['Ferry at dawn']);

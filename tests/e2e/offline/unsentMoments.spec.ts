@@ -93,7 +93,9 @@ test('a queued moment that is discarded on the unsent screen is never sent', asy
   await expectStoredNotes(fixation, []);
 });
 
-test('a stuck moment says why, and Retry on the unsent screen sends it', async ({ page }) => {
+test('a failed draft shows its error, and Retry on the unsent screen sends it', async ({
+  page,
+}) => {
   const { fixation } = await openJournal(page);
   const fixationDocument = server.firestore.doc(`fixations/${fixation.id}`);
   await goOffline(page);

@@ -26,14 +26,14 @@ export function readStoredFile(fileId) {
 /** Stores a moment with generated photos in its `photos` field. */
 export async function createPhotoMoment(fixation, { photoCount = 1, values = {}, ...seed } = {}) {
   const reference = server.firestore.collection('moments').doc();
-  const placement = {
+  const mediaScope = {
     ownerId: fixation.ownerId,
     fixationId: fixation.id,
     parent: { kind: 'moment', id: reference.id },
   };
   const { buffer } = await createPhoto();
   const photos = await Promise.all(
-    Array.from({ length: photoCount }, () => seedPhoto(server, placement, buffer)),
+    Array.from({ length: photoCount }, () => seedPhoto(server, mediaScope, buffer)),
   );
   await reference.create(
     buildMomentDocument(fixation, {

@@ -96,7 +96,7 @@ test('a file that fails after its first range leaves no truncated entry', async 
   expect(missingFiles).toMatchObject([{ id: 'large', reason: 'unreachable' }]);
 });
 
-test('on a silent link every file is reported after only the first four are tried', async () => {
+test('on a stalled connection every file is reported after only the first four are tried', async () => {
   const ids = Array.from({ length: 30 }, (_, index) => `photo-${index}`);
   const harness = createHarness(Object.fromEntries(ids.map((id) => [id, PHOTO])));
   harness.fetchMock.mockImplementation(createPendingResponse);

@@ -37,7 +37,7 @@ const appStateListeners = new Set<(appState: string) => void>();
 export const subscriptionService = { purchase: jest.fn(), restore: jest.fn() };
 
 /** Runs pending promises, renders and short timers. */
-async function settleApp() {
+async function flushPendingUpdates() {
   for (let step = 0; step < SETTLE_STEP_COUNT; step += 1)
     await act(() => jest.advanceTimersByTimeAsync(SETTLE_STEP_MS));
 }
@@ -45,7 +45,7 @@ async function settleApp() {
 /** Applies a change from outside the app, such as a write by the server. */
 export async function applyChange(change: () => unknown) {
   await act(async () => change());
-  await settleApp();
+  await flushPendingUpdates();
 }
 
 export async function launchApp(location = '/') {
@@ -59,7 +59,7 @@ export async function launchApp(location = '/') {
   await startSession();
   await Promise.all([useAppLockStore, useReminderStore].map(({ persist }) => persist.rehydrate()));
   render(<ExpoRoot context={routeContext} location={location} />);
-  await settleApp();
+  await flushPendingUpdates();
 }
 
 function resetStores() {
@@ -90,7 +90,7 @@ export function setAppState(appState: 'active' | 'inactive' | 'background') {
 
 export async function pressControl(name: string | RegExp, role = 'button') {
   await userEvent.press(screen.getByRole(role, { name }));
-  await settleApp();
+  await flushPendingUpdates();
 }
 
 export function enterText(label: string, text: string) {

@@ -1,1 +1,3 @@
-export { ChatRedirect as default } from '@/components/screens/ChatRedirect';
+import { createDeferredScreen } from '@/components/shell/deferredLoading';
+
+export default createDeferredScreen('ChatRedirect');

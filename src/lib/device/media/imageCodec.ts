@@ -61,6 +61,9 @@ async function generateThumbHash(uri: string): Promise<string> {
 }
 
 export const imageCodec: ImageCodec = {
+  // The manipulator decodes at full size, which takes 200 MB for a 50-megapixel photo.
+  maxConcurrency: 1,
+
   encodePhoto(source, _contentType, options): Promise<JpegImage> {
     return encodeToFit(requireUri(source), options);
   },

@@ -21,6 +21,9 @@ function encodeToFit(bitmap: ImageBitmap, options: JpegOptions): Promise<JpegIma
 }
 
 export const imageCodec: ImageCodec = {
+  // A decoded 12-megapixel photo takes 48 MB, and resizing it takes as much again.
+  maxConcurrency: 2,
+
   async encodePhoto(source, contentType, options): Promise<JpegImage> {
     const blob = requireBlob(source);
     // Both decoders apply the photo's orientation.

@@ -27,6 +27,8 @@ export interface JpegOptions {
 
 /** Every JPEG is encoded from upright pixels, so it holds none of its source's metadata. */
 export interface ImageCodec {
+  /** How many files may be decoded at once. */
+  maxConcurrency: number;
   encodePhoto(source: FileSource, contentType: PhotoType, options: JpegOptions): Promise<JpegImage>;
   /** Rejects when this device cannot decode the video. */
   encodeVideoFrame(source: FileSource, timeSec: number, options: JpegOptions): Promise<JpegImage>;

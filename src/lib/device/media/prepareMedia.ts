@@ -28,8 +28,7 @@ const THUMBNAIL_OPTIONS = { maxEdgePixels: 900, quality: 0.75 };
 /** Just after the start, because a first frame is often black. */
 const POSTER_TIME_SEC = 0.1;
 
-/** A decoded 12-megapixel photo takes 48 MB, and resizing it takes as much again. */
-const limitConcurrency = pLimit(2);
+const limitConcurrency = pLimit(imageCodec.maxConcurrency);
 
 function describeJpeg(image: JpegImage): FileContent {
   return { ...image, kind: 'photo', contentType: 'image/jpeg', durationSec: null };

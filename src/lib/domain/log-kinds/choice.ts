@@ -1,5 +1,5 @@
-import * as z from 'zod';
-import { idSchema } from '@/lib/schemas/common';
+import * as z from 'zod/v3';
+import { hasMaxCharacters, idSchema } from '@/lib/schemas/common';
 import { LIMITS } from '@/lib/schemas/limits';
 import { BLANK_INPUT, validateInput } from './inputResults';
 import type { KindRules } from './types';
@@ -10,7 +10,10 @@ const optionSchema = z.object({
     .string()
     .trim()
     .min(1, 'Fill in or remove the empty option.')
-    .max(LIMITS.nameLength, `An option can have up to ${LIMITS.nameLength} characters.`),
+    .refine(
+      hasMaxCharacters(LIMITS.nameLength),
+      `An option can have up to ${LIMITS.nameLength} characters.`,
+    ),
   removed: z.boolean(),
 });
 

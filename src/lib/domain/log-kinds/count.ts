@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { parseDecimal } from '../numbers';
 import { BLANK_INPUT, validateInput } from './inputResults';
 import { quantityRules, quantitySchema, unitSchema } from './quantity';

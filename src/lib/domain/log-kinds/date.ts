@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { daySchema } from '@/lib/schemas/common';
 import { formatDay } from '../formatting';
 import { BLANK_INPUT, validateInput } from './inputResults';

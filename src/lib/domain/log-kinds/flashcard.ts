@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { idSchema } from '@/lib/schemas/common';
 import { LIMITS } from '@/lib/schemas/limits';
 import { describeErrorCode } from '../errors';

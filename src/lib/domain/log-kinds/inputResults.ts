@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import type { Schema } from '@/lib/schemas/common';
 import type { InputResult } from './types';
 
 export const BLANK_INPUT = { status: 'blank' } as const;
@@ -9,7 +9,7 @@ export function rejectInput(message: string): InputResult<never> {
 
 /** Accepts `candidate` if `valueSchema` does, and otherwise reports the schema's first message. */
 export function validateInput<Value>(
-  valueSchema: ZodType<Value>,
+  valueSchema: Schema<Value>,
   candidate: unknown,
 ): InputResult<Value> {
   const result = valueSchema.safeParse(candidate);

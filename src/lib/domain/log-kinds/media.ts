@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { LIMITS } from '@/lib/schemas/limits';
 import { mediaRefSchema, type MediaRef } from '@/lib/schemas/media';
 import { describeErrorCode } from '../errors';

@@ -1,13 +1,15 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { formatQuantity } from '../formatting';
 import { parseDecimal } from '../numbers';
 import { BLANK_INPUT, rejectInput, validateInput } from './inputResults';
 import { quantityRules, quantitySchema, unitSchema } from './quantity';
 import type { KindRules } from './types';
 
+const MAXIMUM_MESSAGE = "The maximum isn't a number. Write it like 12 or 3.5.";
+
 const configSchema = z.object({
   unit: unitSchema,
-  max: z.number("The maximum isn't a number. Write it like 12 or 3.5.").nullable().default(null),
+  max: z.number({ message: MAXIMUM_MESSAGE }).finite(MAXIMUM_MESSAGE).nullable().default(null),
 });
 export type NumberConfig = z.infer<typeof configSchema>;
 

@@ -1,4 +1,5 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
+import { hasMaxCharacters } from '@/lib/schemas/common';
 import { LIMITS } from '@/lib/schemas/limits';
 import { formatQuantity } from '../formatting';
 import { formatDecimalInput } from '../numbers';
@@ -7,13 +8,16 @@ import type { KindRules } from './types';
 export const unitSchema = z
   .string()
   .trim()
-  .max(LIMITS.unitLength, `A unit can have up to ${LIMITS.unitLength} characters.`)
+  .refine(
+    hasMaxCharacters(LIMITS.unitLength),
+    `A unit can have up to ${LIMITS.unitLength} characters.`,
+  )
   .default('');
 
 const RANGE_MESSAGE = 'Enter a number between minus one trillion and one trillion.';
 
 export const quantitySchema = z
-  .number("That isn't a number. Write it like 12 or 3.5.")
+  .number({ message: "That isn't a number. Write it like 12 or 3.5." })
   .min(-LIMITS.numberMagnitude, RANGE_MESSAGE)
   .max(LIMITS.numberMagnitude, RANGE_MESSAGE);
 

@@ -1,11 +1,11 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { formatCount, formatNumber } from '../formatting';
 import { BLANK_INPUT, validateInput } from './inputResults';
 import type { KindRules } from './types';
 
 export const STAR_COUNTS = [1, 2, 3, 4, 5];
 
-const valueSchema = z.int().min(1).max(STAR_COUNTS.length);
+const valueSchema = z.number().int().min(1).max(STAR_COUNTS.length);
 
 export const ratingRules: KindRules<object, number, number | null> = {
   title: 'Rating',

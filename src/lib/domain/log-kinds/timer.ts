@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { formatDuration, splitDuration } from '../formatting';
 import { parseDecimal } from '../numbers';
 import { BLANK_INPUT, rejectInput, validateInput } from './inputResults';

@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import type { Schema } from '@/lib/schemas/common';
 
 export type InputResult<Value> =
   { status: 'blank' } | { status: 'valid'; value: Value } | { status: 'invalid'; message: string };
@@ -32,9 +32,9 @@ export interface KindRules<Config = unknown, Value = unknown, Input = unknown> {
   title: string;
   description: string;
   /** Supplies a default for every setting. */
-  configSchema: ZodType<Config>;
-  valueSchema: ZodType<Value>;
-  inputSchema: ZodType<Input>;
+  configSchema: Schema<Config>;
+  valueSchema: Schema<Value>;
+  inputSchema: Schema<Input>;
   createInput(value: Value | undefined, config: Config, context: InputContext): Input;
   parseInput(input: Input, config: Config, context: InputContext): InputResult<Value>;
   /** One line, for a card. */

@@ -1,6 +1,7 @@
-import { getDeviceDay, getMonth } from '@/lib/domain/days';
+import { formatDeviceTime, getDeviceDay } from '@/lib/device/deviceTime';
+import { getMonth } from '@/lib/domain/days';
 import { readFields } from '@/lib/domain/fields';
-import { formatDay, formatDeviceTime, formatMonth, formatTime } from '@/lib/domain/formatting';
+import { formatDay, formatMonth, formatTime } from '@/lib/domain/formatting';
 import { escapeHtml } from '@/lib/domain/markdown';
 import { getLocalTime } from '@/lib/domain/timeZones';
 import type { Message } from '@/lib/schemas/message';

@@ -18,5 +18,5 @@ export async function inspectPhoto(
   if (!isPhotoComplete(bytes, contentType)) {
     throw new AppError('photo-damaged', `File of type ${contentType} is truncated`);
   }
-  return { captureTime: readCaptureTime(bytes) };
+  return { captureTime: await readCaptureTime(bytes) };
 }

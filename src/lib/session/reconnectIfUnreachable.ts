@@ -6,8 +6,8 @@ const MIN_RESTART_INTERVAL_MS = 30_000;
 
 let lastRestartAt = 0;
 
-/** Firestore never notices a silent link by itself, so a failed request makes it reconnect. */
-export function verifyConnection(errorCode: ErrorCode): void {
+/** Firestore never notices a stalled connection by itself, so a failed request makes it reconnect. */
+export function reconnectIfUnreachable(errorCode: ErrorCode): void {
   if (errorCode !== 'unreachable' || useConnectionStore.getState().isOffline) return;
   if (Date.now() - lastRestartAt < MIN_RESTART_INTERVAL_MS) return;
   lastRestartAt = Date.now();
