@@ -31,6 +31,8 @@ export default {
   content: { relative: true, files: ['./app/**/*.tsx', './src/components/**/*.{ts,tsx}'] },
   presets: [nativewindPreset],
   darkMode: 'class',
+  // A touch screen would keep the hover style of whatever was tapped last.
+  future: { hoverOnlyWhenSupported: true },
   // Preflight's image rules misplace text in view-shot captures. Weights are separate families.
   corePlugins: { preflight: false, fontWeight: false },
   theme: {

@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { deletePost } from '@/lib/data/conversations';
-import { canDeleteContent, type FixationAccess } from '@/lib/domain/permissions';
+import { canDeleteContent } from '@/lib/domain/permissions';
 import { useAction } from '@/lib/hooks/useAction';
+import { useFixationAccess } from '@/lib/hooks/useFixations';
 import type { ThreadPost } from '@/lib/hooks/useThread';
 import { requestConfirmation } from '@/lib/stores/confirmationStore';
 import { TrashIcon } from '@/theme/icons';
 
 /** Renders nothing unless the user may delete `post`. */
 export function DeletePostButton({
-  access,
+  fixationId,
   post,
 }: {
-  access: FixationAccess;
+  fixationId: string;
   post: ThreadPost;
 }): ReactElement | null {
+  const access = useFixationAccess(fixationId);
   const noun = post.collection === 'messages' ? 'message' : 'comment';
   const deletion = useAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -23,10 +25,10 @@ export function DeletePostButton({
       confirmLabel: 'Delete',
     });
     if (isConfirmed)
-      await deletePost(post.collection, post.id, post.authorId === access.membership.userId);
+      await deletePost(post.collection, post.id, post.authorId === access?.membership.userId);
   });
 
-  if (post.pendingPost || !canDeleteContent(access, post.authorId)) return null;
+  if (post.pendingPost || !access || !canDeleteContent(access, post.authorId)) return null;
   return (
     <IconButton
       icon={TrashIcon}

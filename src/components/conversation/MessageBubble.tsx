@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatDeviceTime } from '@/lib/device/deviceTime';
 import { getThumbnailId } from '@/lib/domain/documentIds';
-import { useFixation, useOwnMembership } from '@/lib/hooks/useFixations';
 import { usePerson } from '@/lib/hooks/usePeople';
 import { useShare } from '@/lib/hooks/useShare';
 import type { ThreadPost } from '@/lib/hooks/useThread';
@@ -43,8 +42,6 @@ function MessageActions({
   fixationId,
   post,
 }: Pick<MessageBubbleProps, 'fixationId' | 'post'>): ReactElement {
-  const fixation = useFixation(fixationId);
-  const membership = useOwnMembership(fixationId);
   const { copyText } = useShare();
   return (
     <View className="flex-row">
@@ -56,7 +53,7 @@ function MessageActions({
           onPress={() => copyText(post.text)}
         />
       )}
-      {fixation && membership && <DeletePostButton access={{ fixation, membership }} post={post} />}
+      <DeletePostButton fixationId={fixationId} post={post} />
     </View>
   );
 }

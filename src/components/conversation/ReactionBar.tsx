@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CappedText } from '@/components/ui/CappedText';
 import { Text } from '@/components/ui/Text';
@@ -25,6 +25,36 @@ function ReactionAuthor({ reaction }: { reaction: Reaction }): ReactElement {
   );
 }
 
+interface ReactionButtonProps {
+  emoji: Emoji;
+  count: number;
+  isOwn: boolean;
+  isDisabled: boolean;
+  /** Receives null when the user presses their current reaction. */
+  onChange(emoji: Emoji | null): void;
+}
+
+const ReactionButton = memo(function ReactionButton({
+  emoji,
+  count,
+  isOwn,
+  isDisabled,
+  onChange,
+}: ReactionButtonProps): ReactElement {
+  return (
+    <Touchable
+      aria-pressed={isOwn}
+      accessibilityState={{ selected: isOwn }}
+      disabled={isDisabled}
+      onPress={() => onChange(isOwn ? null : emoji)}
+      className={`min-h-11 min-w-11 grow basis-0 flex-row items-center justify-center gap-1 rounded-chip border tablet:max-w-20 ${isOwn ? 'border-purple bg-purple/20' : 'border-card bg-card'}`}
+    >
+      <CappedText size="heading">{emoji}</CappedText>
+      {count > 0 && <CappedText size="caption">{count}</CappedText>}
+    </Touchable>
+  );
+});
+
 export function ReactionBar({
   access: { fixation, membership },
   moment,
@@ -33,9 +63,10 @@ export function ReactionBar({
   moment: Moment;
 }): ReactElement {
   const { value: reactions } = useLiveValue(createReactionsSource(moment));
-  const ownEmoji = useLiveValue(createOwnReactionSource(moment, membership.userId)).value?.[0]
+  const storedEmoji = useLiveValue(createOwnReactionSource(moment, membership.userId)).value?.[0]
     ?.emoji;
   const react = useAction((emoji: Emoji | null) => setReaction(moment, membership.userId, emoji));
+  const ownEmoji = react.isPending ? react.input : storedEmoji;
 
   /** A complete list includes this device's latest change, which the server's counts lag behind. */
   function countReactions(emoji: Emoji): number {
@@ -47,23 +78,16 @@ export function ReactionBar({
   return (
     <View className="gap-2 pt-2">
       <View role="group" aria-label="Reactions" className="flex-row flex-wrap gap-1.5">
-        {emojiSchema.options.map((emoji) => {
-          const count = countReactions(emoji);
-          const isOwn = emoji === ownEmoji;
-          return (
-            <Touchable
-              key={emoji}
-              aria-pressed={isOwn}
-              accessibilityState={{ selected: isOwn }}
-              disabled={fixation.archived}
-              onPress={() => react.run(isOwn ? null : emoji)}
-              className={`min-h-11 min-w-11 grow basis-0 flex-row items-center justify-center gap-1 rounded-chip border tablet:max-w-20 ${isOwn ? 'border-purple bg-purple/20' : 'border-card bg-card'}`}
-            >
-              <CappedText size="heading">{emoji}</CappedText>
-              {count > 0 && <CappedText size="caption">{count}</CappedText>}
-            </Touchable>
-          );
-        })}
+        {emojiSchema.options.map((emoji) => (
+          <ReactionButton
+            key={emoji}
+            emoji={emoji}
+            count={countReactions(emoji)}
+            isOwn={emoji === ownEmoji}
+            isDisabled={fixation.archived}
+            onChange={react.run}
+          />
+        ))}
       </View>
       <View className="flex-row flex-wrap gap-x-4">
         {reactions?.map((reaction) => (

@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { MomentSummary } from '@/components/moments/MomentSummary';
 import { DraftRecoveryButtons } from '@/components/outbox/DraftRecoveryButtons';
 import { DraftStatus } from '@/components/outbox/DraftStatus';
@@ -36,7 +37,9 @@ export function UploadProgress({
         <DraftRecoveryButtons draft={draft} />
         <Button variant="secondary" label="Done" onPress={() => navigateBack(parentPath)} />
       </Card>
-      <MomentSummary logTypes={draft.logTypes} values={draft.submission.content.values} />
+      <View className="rounded-card bg-card">
+        <MomentSummary logTypes={draft.logTypes} values={draft.submission.content.values} />
+      </View>
     </>
   );
 }

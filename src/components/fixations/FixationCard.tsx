@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -23,7 +23,7 @@ function UnreadBadge({ label }: { label: string }): ReactElement {
   );
 }
 
-export function FixationCard({
+export const FixationCard = memo(function FixationCard({
   fixation,
   today,
 }: {
@@ -73,4 +73,4 @@ export function FixationCard({
       )}
     </View>
   );
-}
+});

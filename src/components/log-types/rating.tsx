@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { StarRow } from '@/components/moments/StarRow';
 import { ValueLine } from '@/components/moments/ValueLine';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -8,11 +9,11 @@ import { STAR_COUNTS } from '@/lib/domain/log-kinds/rating';
 import { StarIcon } from '@/theme/icons';
 import type { DisplayProps, InputProps, KindViews } from './types';
 
-function Star({ isFilled, size }: { isFilled: boolean; size: number }): ReactElement {
+function Star({ isFilled }: { isFilled: boolean }): ReactElement {
   return (
     <Icon
       icon={StarIcon}
-      size={size}
+      size={32}
       isFilled={isFilled}
       color={isFilled ? 'yellow' : 'decoration'}
     />
@@ -32,7 +33,7 @@ function RatingInput({ label, input: rating, onChange }: InputProps<number | nul
           className="h-12 w-12 items-center justify-center rounded-full"
           onPress={() => onChange(stars === rating ? null : stars)}
         >
-          <Star size={32} isFilled={stars <= (rating ?? 0)} />
+          <Star isFilled={stars <= (rating ?? 0)} />
         </Touchable>
       ))}
     </View>
@@ -42,15 +43,8 @@ function RatingInput({ label, input: rating, onChange }: InputProps<number | nul
 function RatingDisplay({ label, value: rating }: DisplayProps<number>): ReactElement {
   return (
     <ValueLine label={label}>
-      <View
-        accessible
-        role="img"
-        aria-label={formatCount(rating, 'star')}
-        className="flex-row gap-0.5"
-      >
-        {STAR_COUNTS.map((stars) => (
-          <Star key={stars} size={16} isFilled={stars <= rating} />
-        ))}
+      <View accessible role="img" aria-label={formatCount(rating, 'star')}>
+        <StarRow rating={rating} />
       </View>
     </ValueLine>
   );

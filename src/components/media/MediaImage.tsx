@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { useMediaUrl } from '@/lib/hooks/useMediaUrl';
 import { ImageOffIcon } from '@/theme/icons';
+import { ImageView } from './ImageView';
 
 interface MediaImageProps {
   fileId: string;
@@ -40,19 +40,12 @@ export function MediaImage({
         ? { accessible: true, role: 'img', 'aria-label': label }
         : { 'aria-hidden': true })}
     >
-      <Image
-        // URLs expire, so the file's id is the cache key.
-        source={url === undefined ? null : { uri: url, cacheKey: fileId }}
-        recyclingKey={fileId}
-        placeholder={placeholder ? { thumbhash: placeholder } : null}
-        placeholderContentFit={fit}
-        contentFit={fit}
-        // A disk cache would keep pictures after access to their fixation has ended.
-        cachePolicy="memory"
-        accessibilityLabel=""
-        draggable={false}
+      <ImageView
+        fileId={fileId}
+        url={hasFailed ? undefined : url}
+        placeholder={placeholder}
+        fit={fit}
         onError={handleLoadError}
-        style={StyleSheet.absoluteFill}
       />
       {hasFailed && !hasFallback && <Icon icon={ImageOffIcon} />}
     </View>

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { KIND_VIEWS } from '@/components/log-types/registry';
 import { Text } from '@/components/ui/Text';
 import { summarizeField, type Field } from '@/lib/domain/fields';
 import { ValueLine } from './ValueLine';
 
-export function FieldValues({
+export const FieldValues = memo(function FieldValues({
   fields,
   view,
 }: {
@@ -24,4 +24,4 @@ export function FieldValues({
       </ValueLine>
     );
   });
-}
+});

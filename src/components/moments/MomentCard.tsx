@@ -72,10 +72,11 @@ export const MomentCard = memo(function MomentCard({
   const moment = draft && isSubmitted(draft) ? previewMoment(draft, listedMoment) : listedMoment;
   const dayLabel = formatRelativeDay(moment.day, today);
   return (
-    <View role="article" className="rounded-card bg-card">
+    <View role="article" className="rounded-card bg-card web:hover:bg-row">
       <TouchableLink
         href={draft?.submission?.blockedBy ? routes.draft(draft.id) : routes.moment(moment.id)}
-        className="rounded-card"
+        // The default hover filter would redraw a card for every frame of a scroll under the pointer.
+        className="rounded-card web:hover:filter-none"
         onPress={() => !draft?.submission && cacheMomentQuery(moment)}
       >
         <MomentSummary logTypes={fixation.logTypes} values={moment.values}>

@@ -15,7 +15,7 @@ function PhotoCollage({ mediaRefs }: { mediaRefs: MediaRef[] }): ReactElement | 
   const [leadRef, ...sideRefs] = mediaRefs.slice(0, MAX_CARD_PHOTOS);
   if (!leadRef) return null;
   return (
-    <View className="aspect-[4/3] w-full flex-row gap-0.5 tablet:aspect-video">
+    <View className="aspect-[4/3] w-full flex-row gap-0.5 overflow-hidden rounded-t-card tablet:aspect-video">
       <View className="flex-[2] bg-row">
         <MediaThumbnail mediaRef={leadRef} label={leadRef.kind === 'video' ? 'Video' : 'Photo'} />
       </View>
@@ -48,7 +48,7 @@ interface MomentSummaryProps {
 export function MomentSummary({ logTypes, values, children }: MomentSummaryProps): ReactElement {
   const fields = useMemo(() => readFields(logTypes, values), [logTypes, values]);
   return (
-    <View className="overflow-hidden rounded-card bg-card">
+    <>
       <PhotoCollage mediaRefs={listMediaRefs(fields)} />
       <View className="gap-2 p-4">
         {children}
@@ -59,6 +59,6 @@ export function MomentSummary({ logTypes, values, children }: MomentSummaryProps
           </Text>
         )}
       </View>
-    </View>
+    </>
   );
 }

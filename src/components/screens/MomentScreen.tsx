@@ -16,7 +16,7 @@ import { routes } from '@/lib/domain/routes';
 import { getLocalTime } from '@/lib/domain/timeZones';
 import { useAction } from '@/lib/hooks/useAction';
 import { useLeaveScreen } from '@/lib/hooks/useLeaveScreen';
-import { useFixation, useOwnMembership } from '@/lib/hooks/useFixations';
+import { useFixationAccess } from '@/lib/hooks/useFixations';
 import { evictMoment, useMoment } from '@/lib/hooks/useMoments';
 import { useDraft, useOutbox } from '@/lib/hooks/useOutbox';
 import { useRouteId } from '@/lib/hooks/useRouteParams';
@@ -33,8 +33,7 @@ function describeOccurrence(moment: Moment): string {
 export function MomentScreen(): ReactElement {
   const momentId = useRouteId('momentId');
   const { moment, storedMoment, error, retry } = useMoment(momentId);
-  const fixation = useFixation(moment?.fixationId);
-  const membership = useOwnMembership(moment?.fixationId);
+  const access = useFixationAccess(moment?.fixationId);
   const { goBack } = useLeaveScreen();
   const outbox = useOutbox();
   const draft = useDraft(momentId);
@@ -54,12 +53,12 @@ export function MomentScreen(): ReactElement {
 
   if (!moment && draft?.submission && !deletion.isPending)
     return <Redirect href={routes.draft(draft.id)} />;
-  if (!moment || !fixation || !membership) {
+  if (!moment || !access) {
     const isPending = moment === undefined || deletion.isPending;
     return <UnavailableScreen title="Moment" pending={isPending ? { error, retry } : undefined} />;
   }
 
-  const access = { fixation, membership };
+  const { fixation } = access;
   return (
     <Screen
       title={fixation.name}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { VIEW_BOX_SIZE, type Shape } from './paths';
 
@@ -7,7 +7,10 @@ interface ShapeLayerProps {
   size: number;
 }
 
-export function ShapeLayer({ shapes, size }: ShapeLayerProps): ReactElement {
+export const ShapeLayer = memo(function ShapeLayer({
+  shapes,
+  size,
+}: ShapeLayerProps): ReactElement {
   return (
     <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`} aria-hidden>
       {shapes.map(({ path, fill, opacity }, index) => (
@@ -15,4 +18,4 @@ export function ShapeLayer({ shapes, size }: ShapeLayerProps): ReactElement {
       ))}
     </Svg>
   );
-}
+});

@@ -1,5 +1,6 @@
 import {
   onSnapshot,
+  snapshotEqual,
   type DocumentSnapshot,
   type QueryConstraint,
   type QueryDocumentSnapshot,
@@ -7,12 +8,7 @@ import {
   type SnapshotMetadata,
 } from 'firebase/firestore';
 import { AppError } from '@/lib/domain/errors';
-import {
-  parseDocument,
-  parseDocuments,
-  type CollectionName,
-  type DocumentOf,
-} from '@/lib/schemas/collections';
+import { parseDocument, type CollectionName, type DocumentOf } from '@/lib/schemas/collections';
 import { buildQuery, getReference } from './documents';
 import { REQUEST_TIMEOUT_MS } from './timeouts';
 
@@ -52,23 +48,43 @@ function listenToServer<Snapshot extends { metadata: SnapshotMetadata }>(
   };
 }
 
+/** Returns a parser for the results of one query, which parses only the documents that changed. */
+function createResultParser<Name extends CollectionName>(
+  collectionName: Name,
+): (snapshots: QueryDocumentSnapshot[]) => DocumentOf<Name>[] {
+  type Entry = { snapshot: QueryDocumentSnapshot; document: DocumentOf<Name> | null };
+  let entriesById = new Map<string, Entry>();
+
+  function getEntry(snapshot: QueryDocumentSnapshot): Entry {
+    const previousEntry = entriesById.get(snapshot.id);
+    if (previousEntry && snapshotEqual(previousEntry.snapshot, snapshot)) return previousEntry;
+    // A write of this device's has no server timestamp until it is acknowledged.
+    const data = snapshot.data({ serverTimestamps: 'estimate' });
+    return {
+      snapshot,
+      document: parseDocument(collectionName, { id: snapshot.id, data: () => data }),
+    };
+  }
+
+  return (snapshots) => {
+    entriesById = new Map(snapshots.map((snapshot) => [snapshot.id, getEntry(snapshot)]));
+    return [...entriesById.values()]
+      .map(({ document }) => document)
+      .filter((document) => document !== null);
+  };
+}
+
 export function listenToQuery<Name extends CollectionName>(
   collectionName: Name,
   constraints: QueryConstraint[],
   onResult: (documents: DocumentOf<Name>[], snapshots: QueryDocumentSnapshot[]) => void,
   onError: ErrorHandler,
 ): Unsubscribe {
+  const parseResult = createResultParser(collectionName);
   return listenToServer<QuerySnapshot>(
     (onNext, onFailure) =>
       onSnapshot(buildQuery(collectionName, constraints), LISTEN_OPTIONS, onNext, onFailure),
-    ({ docs }) => {
-      // A write of this device's has no server timestamp until it is acknowledged.
-      const estimates = docs.map((snapshot) => ({
-        id: snapshot.id,
-        data: () => snapshot.data({ serverTimestamps: 'estimate' }),
-      }));
-      onResult(parseDocuments(collectionName, estimates), docs);
-    },
+    ({ docs }) => onResult(parseResult(docs), docs),
     onError,
   );
 }

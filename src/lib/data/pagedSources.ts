@@ -76,6 +76,7 @@ export function createPagedSource<Name extends PagedCollection>(
     }
 
     function startListening(page: Page): void {
+      const isBoundedBySize = page.endCursor === null;
       const range = [
         ...(page.startCursor ? [startAfter(page.startCursor)] : []),
         page.endCursor ? endAt(page.endCursor) : limit(pageSize),
@@ -84,6 +85,12 @@ export function createPagedSource<Name extends PagedCollection>(
         collectionName,
         [...constraints, ...range],
         (items, snapshots) => {
+          // A query with the end cursor reads the whole page again, so it waits for a change.
+          if (isBoundedBySize && page.endCursor) {
+            stopListening(page);
+            startListening(page);
+            return;
+          }
           page.nextCursor = snapshots[pageSize - 1] ?? null;
           storeItems(page, items);
         },
@@ -99,9 +106,7 @@ export function createPagedSource<Name extends PagedCollection>(
     function loadMore(): void {
       const cursor = lastPage.nextCursor;
       if (!cursor) return;
-      stopListening(lastPage);
       lastPage.endCursor = cursor;
-      startListening(lastPage);
       lastPage = createPage(cursor);
       pages.push(lastPage);
       startListening(lastPage);

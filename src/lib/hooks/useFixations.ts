@@ -1,3 +1,4 @@
+import type { FixationAccess } from '@/lib/domain/permissions';
 import type { Fixation } from '@/lib/schemas/fixation';
 import type { Membership } from '@/lib/schemas/membership';
 import { useJournalStore } from '@/lib/stores/journalStore';
@@ -17,4 +18,11 @@ export function useOwnMembership(fixationId: string | undefined): Membership | u
   return useJournalStore((state) =>
     state.memberships.find((membership) => membership.fixationId === fixationId),
   );
+}
+
+/** Null until both the fixation and the user's membership of it are known. */
+export function useFixationAccess(fixationId: string | undefined): FixationAccess | null {
+  const fixation = useFixation(fixationId);
+  const membership = useOwnMembership(fixationId);
+  return fixation && membership ? { fixation, membership } : null;
 }

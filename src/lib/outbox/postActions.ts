@@ -9,7 +9,7 @@ import { uploadFiles } from './uploadFiles';
 
 /** Comments and chat messages. Unlike a moment, a failed one waits for the user to retry it. */
 export interface PostActions {
-  /** Resolves once the post is on the device's disk. Sending continues in the background. */
+  /** Resolves once the post is on the device's disk or, when the disk is full, on the server. */
   submitPost(
     content: Pick<PendingPost, 'fixationId' | 'momentId' | 'text'>,
     image: PreparedMedia | null,
@@ -70,9 +70,17 @@ export function createPostActions(
         createdAt: Date.now(),
       };
       for (const { file, source } of image?.files ?? []) await fileStore.saveFile(file, source);
-      reportProgress(post, 0);
-      await posts.update(post.id, () => post);
-      void sendPost(post);
+      // Sending starts at once, so that delivery does not wait for the disk and a render.
+      const storing = posts.update(post.id, () => post);
+      const sending = sendPost(post);
+      try {
+        await storing;
+      } catch (storageError) {
+        await sending;
+        if (sendStates.getState()[post.id]?.status !== 'failed') return;
+        backend.retractPost(post);
+        throw storageError;
+      }
     },
 
     discardPost: async (post) => {

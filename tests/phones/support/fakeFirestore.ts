@@ -76,6 +76,7 @@ export const firestoreModule = {
   },
   limit: (count) => (docs) => docs.slice(0, count),
   onSnapshot,
+  snapshotEqual: (first, second) => first.data() === second.data(),
   getDocFromServer,
   getDocsFromServer: async (query) => readQuery(query),
   getCountFromServer: async (query) => ({ data: () => ({ count: readQuery(query).docs.length }) }),

@@ -9,9 +9,11 @@ export const FIXATION = { id: 'fixation-1', logTypes: createTemplateLogTypes('da
 /** Every call rejects as it does offline, until a test gives it another implementation. */
 export function createOfflineBackend() {
   const methodNames = ['reserveMedia', 'releaseMedia', 'writeMoment', 'writePost', 'isPostStored'];
-  return Object.fromEntries(
-    methodNames.map((name) => [name, jest.fn().mockRejectedValue(new AppError('unreachable'))]),
-  );
+  const requests = methodNames.map((name) => [
+    name,
+    jest.fn().mockRejectedValue(new AppError('unreachable')),
+  ]);
+  return { ...Object.fromEntries(requests), retractPost: jest.fn() };
 }
 
 export async function openOutbox({ storage, fileStore }, overrides = {}) {
