@@ -8,17 +8,23 @@ import { writeAppLinkFiles } from './writeAppLinkFiles';
 
 const [targetName = '', ...extraArgs] = process.argv.slice(2);
 
-function exportProject(projectDirectory: string, args: string[]): void {
+/** Overrides `.env`, so that the web release is bundled like the build that the browser tests run. */
+const WITHOUT_TREE_SHAKING = {
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '0',
+  EXPO_UNSTABLE_TREE_SHAKING: '0',
+};
+
+function exportProject(projectDirectory: string, args: string[], variables = {}): void {
   execFileSync('npx', ['expo', 'export', ...args, ...extraArgs, projectDirectory], {
     stdio: 'inherit',
-    env: { ...process.env, ...EXPO_ENVIRONMENT },
+    env: { ...process.env, ...EXPO_ENVIRONMENT, ...variables },
   });
 }
 
 const TARGETS: Record<string, () => void | Promise<void>> = {
   web: async () => {
     loadReleaseSettings();
-    exportProject('.', ['-p', 'web', '--output-dir', 'dist/web']);
+    exportProject('.', ['-p', 'web', '--output-dir', 'dist/web'], WITHOUT_TREE_SHAKING);
     await generateServiceWorker('dist/web');
     writeAppLinkFiles('dist/web');
   },

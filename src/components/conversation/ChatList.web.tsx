@@ -1,4 +1,4 @@
-import { useEffect, useRef, type UIEvent } from 'react';
+import { Fragment, useEffect, useRef, type UIEvent } from 'react';
 import { Column } from '@/components/ui/Column';
 import type { ChatListComponent } from './ChatList.types';
 
@@ -47,9 +47,11 @@ export const ChatList: ChatListComponent = ({
     >
       <div className="flex shrink-0 flex-col">
         <div ref={startRef} />
-        {items.map((item, index) => (
-          <Column key={item.id}>{renderRow(item, index)}</Column>
-        ))}
+        <Column>
+          {items.map((item, index) => (
+            <Fragment key={item.id}>{renderRow(item, index)}</Fragment>
+          ))}
+        </Column>
         {footer}
       </div>
     </div>

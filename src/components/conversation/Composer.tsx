@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Platform, View, type TextInputKeyPressEvent } from 'react-native';
 import { PreparedPhoto } from '@/components/media/PreparedPhoto';
 import { ErrorText } from '@/components/ui/ErrorText';
@@ -50,7 +50,10 @@ interface ComposerProps {
   momentId: string | null;
 }
 
-export function Composer({ fixationId, momentId }: ComposerProps): ReactElement {
+export const Composer = memo(function Composer({
+  fixationId,
+  momentId,
+}: ComposerProps): ReactElement {
   const { label, maxLength, errorCode } = momentId === null ? MESSAGE_SETTINGS : COMMENT_SETTINGS;
   const threadId = momentId ?? fixationId;
   const userId = useUserId();
@@ -131,4 +134,4 @@ export function Composer({ fixationId, momentId }: ComposerProps): ReactElement 
       </View>
     </View>
   );
-}
+});

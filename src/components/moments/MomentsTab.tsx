@@ -13,9 +13,18 @@ import { routes } from '@/lib/domain/routes';
 import { hasUnreadMoments } from '@/lib/domain/unread';
 import { useMoments } from '@/lib/hooks/useMoments';
 import { useReadMarker } from '@/lib/hooks/useReadMarker';
+import type { Moment } from '@/lib/schemas/moment';
 import { LayersIcon } from '@/theme/icons';
 import { getTemplateStyle } from '@/theme/templateStyles';
 import { MomentCard } from './MomentCard';
+
+function renderMoment(moment: Moment): ReactElement {
+  return (
+    <View className="pb-3">
+      <MomentCard moment={moment} />
+    </View>
+  );
+}
 
 export function MomentsTab(access: FixationAccess): ReactElement {
   const { fixation, membership } = access;
@@ -52,11 +61,7 @@ export function MomentsTab(access: FixationAccess): ReactElement {
       data={moments.items}
       onLoadMore={moments.loadMore}
       onVisibleItemChange={moments.setVisibleItem}
-      renderRow={(moment) => (
-        <View className="pb-3">
-          <MomentCard moment={moment} />
-        </View>
-      )}
+      renderRow={renderMoment}
       ListHeaderComponent={
         hasFlashcards(fixation.logTypes) ? (
           <Column className="pb-3">

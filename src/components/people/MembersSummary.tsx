@@ -1,20 +1,27 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CappedText } from '@/components/ui/CappedText';
 import { TouchableLink } from '@/components/ui/TouchableLink';
 import { formatCount } from '@/lib/domain/formatting';
 import { routes } from '@/lib/domain/routes';
 import { useMembers } from '@/lib/hooks/usePeople';
-import type { Fixation } from '@/lib/schemas/fixation';
 import { Avatar } from './Avatar';
 
 const VISIBLE_AVATAR_COUNT = 5;
 
-export function MembersSummary({ fixation }: { fixation: Fixation }): ReactElement {
-  const { items: members = [] } = useMembers(fixation.id, VISIBLE_AVATAR_COUNT);
+interface MembersSummaryProps {
+  fixationId: string;
+  memberCount: number;
+}
+
+export const MembersSummary = memo(function MembersSummary({
+  fixationId,
+  memberCount,
+}: MembersSummaryProps): ReactElement {
+  const { items: members = [] } = useMembers(fixationId, VISIBLE_AVATAR_COUNT);
   return (
     <TouchableLink
-      href={routes.members(fixation.id)}
+      href={routes.members(fixationId)}
       className="min-h-11 flex-row items-center rounded-input"
     >
       {members.map((member) => (
@@ -23,8 +30,8 @@ export function MembersSummary({ fixation }: { fixation: Fixation }): ReactEleme
         </View>
       ))}
       <CappedText maxScale={1.1} tone="secondary" className={members.length > 0 ? 'ml-4' : ''}>
-        {formatCount(fixation.memberIds.length, 'member')}
+        {formatCount(memberCount, 'member')}
       </CappedText>
     </TouchableLink>
   );
-}
+});

@@ -5,9 +5,10 @@ import { Section } from '@/components/ui/Section';
 import { setNotificationTopic } from '@/lib/data/users';
 import { describeErrorCode } from '@/lib/domain/errors';
 import { useAction } from '@/lib/hooks/useAction';
-import { useUser } from '@/lib/hooks/useUser';
+import { useUserId } from '@/lib/hooks/useUserId';
 import type { NotificationTopic } from '@/lib/schemas/user';
 import { getAppConfig } from '@/lib/services/appConfig';
+import { useJournalStore } from '@/lib/stores/journalStore';
 import { NotificationPermissionBanner } from './NotificationPermissionBanner';
 
 const TOPIC_LABELS: Record<NotificationTopic, string> = {
@@ -20,15 +21,10 @@ const TOPIC_LABELS: Record<NotificationTopic, string> = {
 };
 
 function TopicToggle({ topic }: { topic: NotificationTopic }): ReactElement {
-  const { id, notificationSettings } = useUser();
-  const change = useAction((isEnabled: boolean) => setNotificationTopic(id, topic, isEnabled));
-  return (
-    <ToggleRow
-      label={TOPIC_LABELS[topic]}
-      isOn={notificationSettings[topic]}
-      onChange={change.run}
-    />
-  );
+  const userId = useUserId();
+  const isOn = useJournalStore(({ user }) => user?.notificationSettings[topic] ?? false);
+  const change = useAction((isEnabled: boolean) => setNotificationTopic(userId, topic, isEnabled));
+  return <ToggleRow label={TOPIC_LABELS[topic]} isOn={isOn} onChange={change.run} />;
 }
 
 export function NotificationsSection(): ReactElement {

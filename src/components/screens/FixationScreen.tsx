@@ -67,7 +67,7 @@ function FixationTabs(access: FixationAccess): ReactElement {
     >
       <Column className="gap-3 pb-3">
         <View className="-mt-1 flex-row flex-wrap items-center justify-between gap-2">
-          <MembersSummary fixation={fixation} />
+          <MembersSummary fixationId={fixation.id} memberCount={fixation.memberIds.length} />
           {canManage(access) && (
             <Button
               variant="secondary"

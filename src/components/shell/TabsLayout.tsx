@@ -7,7 +7,9 @@ import { BottomTabs } from './Navigation';
 
 /** On the web, the navigator only stacks inactive tabs, which leaves them reachable by keyboard. */
 function FocusedTab({ children }: { children: ReactElement }): ReactElement {
-  return <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:hidden'}>{children}</View>;
+  // Unlike `display: none`, this keeps the tab's layout for the next switch.
+  const visibilityClass = useIsFocused() ? '' : 'web:[content-visibility:hidden]';
+  return <View className={`flex-1 ${visibilityClass}`}>{children}</View>;
 }
 
 export function TabsLayout(): ReactElement {

@@ -49,12 +49,17 @@ export function listEditableLogTypes(logTypes: LogType[], form: MomentForm): Log
   );
 }
 
-export function getFieldInput(logType: LogType, form: MomentForm, context: InputContext): unknown {
+/** A field's `storedInput` from `form.inputs` if it is valid, or else the input for `savedValue`. */
+export function resolveInput(
+  logType: LogType,
+  storedInput: unknown,
+  savedValue: unknown,
+  context: InputContext,
+): unknown {
   const rules = KIND_RULES[logType.kind];
-  const input = rules.inputSchema.safeParse(form.inputs[logType.id]);
+  const input = rules.inputSchema.safeParse(storedInput);
   if (input.success) return input.data;
-  const savedValue = rules.valueSchema.safeParse(form.savedValues[logType.id]).data;
-  return rules.createInput(savedValue, logType.config, context);
+  return rules.createInput(rules.valueSchema.safeParse(savedValue).data, logType.config, context);
 }
 
 export function listFormMedia(logTypes: LogType[], form: MomentForm): MediaRef[] {
@@ -106,7 +111,7 @@ export function parseForm(
   const errors: FormErrors = { fields: {}, summary: '' };
 
   for (const logType of logTypes.filter(({ id }) => id in form.inputs)) {
-    const input = getFieldInput(logType, form, context);
+    const input = resolveInput(logType, form.inputs[logType.id], values[logType.id], context);
     const result = KIND_RULES[logType.kind].parseInput(input, logType.config, context);
     if (result.status === 'valid') values[logType.id] = result.value;
     if (result.status === 'blank') delete values[logType.id];

@@ -9,7 +9,7 @@ import { queryClient } from '@/lib/stores/queryClient';
 import { cacheMoments, useRecentMomentsStore } from '@/lib/stores/recentMomentsStore';
 import { useLiveValue } from './useLiveValue';
 import { invalidateMomentScans, updateMomentInScans } from './useMomentScan';
-import { useDraft, useDrafts } from './useOutbox';
+import { useDraft, useSubmittedDrafts } from './useOutbox';
 import { usePagedList, type PagedList } from './usePagedList';
 
 /** A fixation's moments: live, or from the offline cache, with the user's queued ones merged in. */
@@ -18,7 +18,7 @@ export function useMoments(fixation: Fixation): PagedList<Moment> {
   const cachedMoments = useRecentMomentsStore(
     ({ entriesByFixation }) => entriesByFixation[fixation.id]?.moments,
   );
-  const drafts = useDrafts(fixation.id);
+  const drafts = useSubmittedDrafts(fixation.id);
 
   useEffect(() => {
     if (list.items) cacheMoments(fixation, list.items);

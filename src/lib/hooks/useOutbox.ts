@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { isFinished } from '@/lib/domain/drafts';
+import { isFinished, isSubmitted } from '@/lib/domain/drafts';
 import type { Outbox } from '@/lib/outbox/createOutbox';
 import { getOutbox } from '@/lib/outbox/deviceOutbox';
 import type { SendState } from '@/lib/outbox/types';
@@ -12,15 +12,20 @@ export function useOutbox(): Outbox {
   return getOutbox(useUserId());
 }
 
-/** The unfinished drafts of the fixation `fixationId`, or of all fixations without it. */
-export function useDrafts(fixationId?: string): Draft[] {
+/** The unfinished drafts of all fixations. */
+export function useDrafts(): Draft[] {
+  return useStore(
+    useOutbox().drafts,
+    useShallow(({ items }) => items.filter((draft) => !isFinished(draft))),
+  );
+}
+
+/** Unlike `useDrafts`, this does not render again while the user types a new moment. */
+export function useSubmittedDrafts(fixationId: string): Draft[] {
   return useStore(
     useOutbox().drafts,
     useShallow(({ items }) =>
-      items.filter(
-        (draft) =>
-          !isFinished(draft) && (fixationId === undefined || draft.fixationId === fixationId),
-      ),
+      items.filter((draft) => draft.fixationId === fixationId && isSubmitted(draft)),
     ),
   );
 }

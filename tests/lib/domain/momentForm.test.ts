@@ -1,10 +1,5 @@
 import { createLogType } from '@/lib/domain/logTypes';
-import {
-  createForm,
-  getFieldInput,
-  listEditableLogTypes,
-  parseForm,
-} from '@/lib/domain/momentForm';
+import { createForm, listEditableLogTypes, parseForm, resolveInput } from '@/lib/domain/momentForm';
 import { logKindSchema } from '@/lib/schemas/logType';
 
 const NOW = Date.parse('2026-05-01T10:25:00Z');
@@ -38,7 +33,7 @@ test('an untouched form is refused as empty', () => {
 });
 
 test.each(logTypes)('the initial input of a $kind field stores no value', (logType) => {
-  const input = getFieldInput(logType, createForm(), context);
+  const input = resolveInput(logType, undefined, undefined, context);
   expect(parseInputs({ [logType.id]: input }).content.values).toEqual({});
 });
 
