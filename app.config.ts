@@ -13,7 +13,7 @@ const config: ExpoConfig = {
   name: 'Heartwood',
   slug: 'heartwood',
   description: 'A private journal that you keep together.',
-  version: '1.0.0',
+  version: '1.1.0',
   // Google sign-in redirects to the application id as a scheme.
   scheme: ['heartwood', APPLICATION_ID],
   icon: './assets/images/icon.png',
@@ -27,7 +27,7 @@ const config: ExpoConfig = {
     infoPlist: {
       // The share sheet's "Save Image" action requires this.
       NSPhotoLibraryAddUsageDescription:
-        'Heartwood saves a highlight card to your photos when you ask it to.',
+        'Heartwood saves a photo, video or highlight card to your library when you ask it to.',
     },
   },
   android: {

@@ -1,3 +1,4 @@
+// Builds data through the server's own operations, for the demo, the tests and the benchmark.
 import { randomUUID } from 'node:crypto';
 import { listMediaRefs, readFields } from '@/lib/domain/fields';
 import { createTemplateLogTypes } from '@/lib/domain/logTypes';
@@ -11,8 +12,6 @@ import type { Caller, ServerContext } from '../../functions/src/context';
 import { createFixation } from '../../functions/src/fixations/fixationOperations';
 import { acceptInvite } from '../../functions/src/members/acceptInvite';
 import { createInvite } from '../../functions/src/members/manageInvites';
-
-/** Builds data through the server's own operations, for the demo, the tests and the benchmark. */
 
 export function createCaller(userId: string): Caller {
   return { userId, authenticatedAt: Date.now() };
@@ -58,17 +57,25 @@ export async function seedFixation(
   return { id, ownerId, name, logTypes };
 }
 
+export function seedInvite(
+  context: ServerContext,
+  fixation: SeededFixation,
+  role: GuestRole,
+): Promise<{ token: string }> {
+  return createInvite(context, createCaller(fixation.ownerId), {
+    fixationId: fixation.id,
+    requestId: randomUUID(),
+    role,
+  });
+}
+
 export async function seedMember(
   context: ServerContext,
   fixation: SeededFixation,
   userId: string,
   role: GuestRole,
 ): Promise<void> {
-  const invite = await createInvite(context, createCaller(fixation.ownerId), {
-    fixationId: fixation.id,
-    requestId: randomUUID(),
-    role,
-  });
+  const invite = await seedInvite(context, fixation, role);
   const { outcome } = await acceptInvite(context, createCaller(userId), invite);
   if (outcome !== 'joined')
     throw new Error(`acceptInvite for userId ${userId} returned outcome ${outcome}`);

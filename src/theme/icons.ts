@@ -24,6 +24,7 @@ export { default as DownloadIcon } from 'lucide-react-native/icons/download';
 export { default as DropletIcon } from 'lucide-react-native/icons/droplet';
 export { default as EllipsisIcon } from 'lucide-react-native/icons/ellipsis';
 export { default as EyeIcon } from 'lucide-react-native/icons/eye';
+export { default as EyeOffIcon } from 'lucide-react-native/icons/eye-off';
 export { default as FlameIcon } from 'lucide-react-native/icons/flame';
 export { default as GemIcon } from 'lucide-react-native/icons/gem';
 export { default as GraduationCapIcon } from 'lucide-react-native/icons/graduation-cap';

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
-import { createCaller } from '../../dev/seed/builders';
-import { createInvite } from '../../functions/src/members/manageInvites';
+import { seedInvite } from '../../dev/seed/builders';
 import { createAccount, createFixation, createMember, server } from '../support/testData';
 import { getButton, getField, getText, signIn } from './support/actions';
 import { expect, test } from './support/ownerFixtures';
@@ -53,12 +52,7 @@ async function createFilledFixation(owner) {
 
 async function createInvitePath() {
   const host = await createAccount('Host');
-  const { id: fixationId } = await createFixation(host);
-  const { token } = await createInvite(server, createCaller(host.id), {
-    fixationId,
-    requestId: randomUUID(),
-    role: 'viewer',
-  });
+  const { token } = await seedInvite(server, await createFixation(host), 'viewer');
   return `/invite/${token}`;
 }
 

@@ -1,6 +1,7 @@
 import { createPhoto } from '../fixtures';
 import { createMember, createMoment, queryData, server } from '../support/testData';
 import {
+  confirmDialog,
   expectStoredImage,
   getButton,
   getField,
@@ -53,26 +54,6 @@ test('chat shows Offline and disables sending without a connection', async ({
 
   await context.setOffline(false);
   await expect(getButton(page, 'Send')).toBeEnabled();
-});
-
-test('a failed message stays across a reload and is sent once on retry', async ({
-  page,
-  owner,
-  fixation,
-}) => {
-  await signIn(page, owner, `/fixations/${fixation.id}/chat`);
-  await page.route(/\/files\//, (route) => route.abort(), { times: 1 });
-  await pickFiles(page, await createPhoto(), 'Add a photo');
-  await expect(getButton(page, 'Remove the photo')).toBeVisible();
-  await sendText(page, 'Message', 'Look');
-  await expect(page.getByRole('alert')).toContainText('Not sent');
-
-  await page.reload();
-  await getButton(page, 'Retry').click();
-  await expect
-    .poll(() => queryData('messages', 'fixationId', fixation.id))
-    .toMatchObject([{ text: 'Look' }]);
-  await expect(getText(page, 'Look')).toHaveCount(1);
 });
 
 test('older messages load without moving the visible ones', async ({ page, owner, fixation }) => {
@@ -142,4 +123,32 @@ test('an author deletes their comment', async ({ page, fixation }) => {
   await getButton(page, 'Delete comment').click();
   await getButton(page, 'Delete').click();
   await expect.poll(() => queryData('comments', 'momentId', momentId)).toEqual([]);
+});
+
+test.describe('a failed message', () => {
+  test.beforeEach(async ({ page, owner, fixation }) => {
+    await signIn(page, owner, `/fixations/${fixation.id}/chat`);
+    await page.route(/\/files\//, (route) => route.abort(), { times: 1 });
+    await pickFiles(page, await createPhoto(), 'Add a photo');
+    await expect(getButton(page, 'Remove the photo')).toBeVisible();
+    await sendText(page, 'Message', 'Look');
+    await expect(page.getByRole('alert')).toContainText('Not sent');
+  });
+
+  test('stays across a reload and is sent once on retry', async ({ page, fixation }) => {
+    await page.reload();
+    await getButton(page, 'Retry').click();
+    await expect
+      .poll(() => queryData('messages', 'fixationId', fixation.id))
+      .toMatchObject([{ text: 'Look' }]);
+    await expect(getText(page, 'Look')).toHaveCount(1);
+  });
+
+  test('is discarded from the unsent screen after a confirmation', async ({ page }) => {
+    await page.goto('/outbox');
+    await expect(getText(page, 'Look')).toBeVisible();
+    await getButton(page, 'Discard').click();
+    await confirmDialog(page, 'Discard');
+    await expect(getText(page, 'Everything is sent')).toBeVisible();
+  });
 });

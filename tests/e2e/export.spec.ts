@@ -28,7 +28,7 @@ const LOG_TYPES = [
   createLogType('low', 'number', 'Low', { unit: '°C' }),
 ];
 
-async function createPhoto(ownerId, fixationId, parent) {
+async function seedRandomPhoto(ownerId, fixationId, parent) {
   const background = `#${randomUUID().slice(0, 6)}`;
   const image = sharp({ create: { width: 64, height: 48, channels: 3, background } });
   return seedPhoto(server, { ownerId, fixationId, parent }, await image.jpeg().toBuffer());
@@ -39,7 +39,7 @@ async function createJournal() {
   const owner = await createAccount();
   const fixation = await createFixation(owner, null, { name: '../x', logTypes: LOG_TYPES });
   const momentId = randomUUID();
-  const photo = await createPhoto(owner.id, fixation.id, { kind: 'moment', id: momentId });
+  const photo = await seedRandomPhoto(owner.id, fixation.id, { kind: 'moment', id: momentId });
   const values = { photos: [photo], note: NOTE, low: -3.5 };
   const seed = { authorId: owner.id, values, tags: ['sea'], occurredAt: OCCURRED_AT };
   await server.firestore.doc(`moments/${momentId}`).create(buildMomentDocument(fixation, seed));
@@ -48,7 +48,7 @@ async function createJournal() {
 
 async function addConversation({ fixation: { id: fixationId }, momentId }, userId) {
   const messageId = randomUUID();
-  const image = await createPhoto(userId, fixationId, { kind: 'message', id: messageId });
+  const image = await seedRandomPhoto(userId, fixationId, { kind: 'message', id: messageId });
   const post = { fixationId, authorId: userId, text: '<b>Cold</b>' };
   const documents = {
     [`reactions/${momentId}_${userId}`]: { fixationId, momentId, userId, emoji: '🔥' },
@@ -96,7 +96,7 @@ test("a viewer's export, read back, equals what is stored", async ({ page }) => 
   const { owner, fixation, photo } = journal;
   const viewer = await createMember(fixation, 'viewer');
   const chatImage = await addConversation(journal, viewer.id);
-  const cover = await createPhoto(owner.id, fixation.id, { kind: 'cover', id: fixation.id });
+  const cover = await seedRandomPhoto(owner.id, fixation.id, { kind: 'cover', id: fixation.id });
   const logTypes = LOG_TYPES.map((logType) => ({ ...logType, removed: logType.id === 'low' }));
   await server.firestore.doc(`fixations/${fixation.id}`).update({ coverId: cover.id, logTypes });
 
@@ -143,7 +143,7 @@ test("an account's export has the profile, tree, highlights and the user's fixat
   await createFixation(owner, 'trips', { name: 'Private' });
   const member = await createMember(fixation);
   await createMoment(await createFixation(member, 'trips'), { values: { note: 'My own' } });
-  const avatar = await createPhoto(member.id, null, { kind: 'avatar', id: member.id });
+  const avatar = await seedRandomPhoto(member.id, null, { kind: 'avatar', id: member.id });
   await server.firestore.doc(`users/${member.id}`).update({ avatarId: avatar.id });
   const stats = { logs: 3, fixations: 1, streak: 2, topTag: 'sea' };
   const highlight = { userId: member.id, month: '2020-01', photoIds: [], stats };

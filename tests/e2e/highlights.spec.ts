@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { addMonths } from '@/lib/domain/days';
 import { getFunctionsUrl } from '../../dev/addresses';
 import { readData, server } from '../support/testData';
-import { getButton, getText, signIn } from './support/actions';
+import { confirmDialog, getButton, getText, signIn } from './support/actions';
 import { expect, test } from './support/ownerFixtures';
 import { createPhotoMoment } from './support/storedData';
 
@@ -67,7 +67,7 @@ test('without a share sheet, Share downloads a 1080 × 1350 image of the card', 
 
 test('Delete removes the card', async ({ page, owner }) => {
   await getButton(page, 'Delete').click();
-  await getButton(page.getByRole('dialog'), 'Delete').click();
+  await confirmDialog(page, 'Delete');
   await expect(getText(page, 'Your next card comes on the 1st')).toBeVisible();
   expect(await readData(`highlights/${owner.id}_${lastMonth}`)).toBeUndefined();
 });

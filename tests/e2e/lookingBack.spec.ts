@@ -142,20 +142,43 @@ test('On this day prefers an earlier year to a month ago', async ({ page, owner,
   );
 });
 
-test('On this day falls back to a month ago, and hides on a day with neither', async ({
+test.describe('with only a moment from a month ago, On this day', () => {
+  let card;
+
+  test.beforeEach(async ({ page, owner, fixation }) => {
+    await createMoment(fixation, {
+      values: { note: 'Last month' },
+      occurredAt: Date.parse('2026-05-15T12:00Z'),
+    });
+    await page.clock.install({ time: new Date('2026-06-15T23:50Z') });
+    await signIn(page, owner);
+    card = page.getByRole('region', { name: 'On this day' });
+    await card.waitFor();
+  });
+
+  test('shows that moment', () => expect(card).toHaveText(/A month ago.*Last month/));
+
+  test('hides on the next day', async ({ page }) => {
+    await page.clock.fastForward('15:00');
+    await expect(card).toBeHidden();
+  });
+});
+
+test("the calendar's card shows a new comment count after Back", async ({
   page,
   owner,
   fixation,
 }) => {
-  await createMoment(fixation, {
-    values: { note: 'Last month' },
-    occurredAt: Date.parse('2026-05-15T12:00Z'),
-  });
-  await page.clock.install({ time: new Date('2026-06-15T23:50Z') });
-  await signIn(page, owner);
-  const card = page.getByRole('region', { name: 'On this day' });
-  await expect(card).toHaveText(/A month ago.*Last month/);
+  const momentId = await createMoment(fixation);
+  await signIn(page, owner, '/calendar');
+  await page.getByRole('article').getByRole('link').click();
+  await getField(page, 'Comment').waitFor();
+  await server.firestore
+    .doc(`moments/${momentId}`)
+    .update({ commentCount: 1, editedAt: new Date() });
+  await getText(page, /edited$/).waitFor();
 
-  await page.clock.fastForward('15:00');
-  await expect(card).toBeHidden();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('img', { name: '1 comment' })).toBeVisible();
 });

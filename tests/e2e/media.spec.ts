@@ -102,6 +102,19 @@ test('a stored video plays', async ({ page, fixation }) => {
     .toBeGreaterThan(0);
 });
 
+test('a video that only a queued draft holds can be saved', async ({ page }) => {
+  await pickFiles(page, createVideo());
+  await page.route(/\/files\//, (route) => route.abort());
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Done').click();
+  await page.getByRole('article').getByRole('link').click();
+  await getButton(page, 'Play video 1').click();
+
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Save or share this video').click();
+  expect((await download).suggestedFilename()).toBe('heartwood-video.mp4');
+});
+
 test('each unreadable file gets its own message, and the rest of the draft is kept', async ({
   page,
   fixation,

@@ -1,18 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { createCaller } from '../../dev/seed/builders';
+import { createCaller, seedInvite } from '../../dev/seed/builders';
 import { acceptInvite } from '../../functions/src/members/acceptInvite';
-import { createInvite } from '../../functions/src/members/manageInvites';
 import { createAccount, createMember, createMoment, readData, server } from '../support/testData';
 import { getButton, getField, getText, signIn } from './support/actions';
 import { expect, test } from './support/ownerFixtures';
-
-function createEditorInvite(fixation) {
-  return createInvite(server, createCaller(fixation.ownerId), {
-    fixationId: fixation.id,
-    requestId: randomUUID(),
-    role: 'editor',
-  });
-}
 
 test('an invited viewer can see, react and comment, but not log', async ({
   page,
@@ -43,7 +33,7 @@ test('an invited viewer can see, react and comment, but not log', async ({
 });
 
 test('an accepted invite is no longer valid for a third account', async ({ page, fixation }) => {
-  const invite = await createEditorInvite(fixation);
+  const invite = await seedInvite(server, fixation, 'editor');
   await acceptInvite(server, createCaller((await createAccount('Ben')).id), invite);
   await signIn(page, await createAccount('Cy'), `/invite/${invite.token}`);
   await expect(getText(page, 'This invite is no longer valid')).toBeVisible();
@@ -54,12 +44,12 @@ test('a member who opens an invite goes straight to the fixation', async ({
   owner,
   fixation,
 }) => {
-  await signIn(page, owner, `/invite/${(await createEditorInvite(fixation)).token}`);
+  await signIn(page, owner, `/invite/${(await seedInvite(server, fixation, 'editor')).token}`);
   await expect(page).toHaveURL(`/fixations/${fixation.id}`);
 });
 
 test('declining leaves the invite open', async ({ page, fixation }) => {
-  const { token } = await createEditorInvite(fixation);
+  const { token } = await seedInvite(server, fixation, 'editor');
   await signIn(page, await createAccount('Ben'), `/invite/${token}`);
   await getButton(page, 'Decline').click();
   await expect(getText(page, 'Start your first fixation')).toBeVisible();
@@ -67,7 +57,7 @@ test('declining leaves the invite open', async ({ page, fixation }) => {
 });
 
 test('the owner revokes an open invite', async ({ page, owner, fixation }) => {
-  const { token } = await createEditorInvite(fixation);
+  const { token } = await seedInvite(server, fixation, 'editor');
   await signIn(page, owner, `/fixations/${fixation.id}/invite`);
   await getButton(page, 'Revoke').click();
   await expect(getText(page, 'Open invites')).toBeHidden();
@@ -84,7 +74,7 @@ test('a sixth person is refused and the owner is told', async ({
   await signIn(
     page,
     await createAccount('Fay'),
-    `/invite/${(await createEditorInvite(fixation)).token}`,
+    `/invite/${(await seedInvite(server, fixation, 'editor')).token}`,
   );
   await getButton(page, 'Accept').click();
   await expect(page.getByRole('alert')).toContainText('This fixation is full');

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { doc, initializeFirestore, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 import { callOperation } from '@/lib/data/operations';
@@ -14,13 +13,14 @@ import {
   readData,
   server,
 } from '../support/testData';
+import { waitUntilPassing } from '../support/waitUntilPassing';
 import { closeClients, createClientAuth } from './support/clients';
 import { listStoredFileIds, uploadPhoto } from './support/mediaFiles';
 import { findDocumentsContaining } from './support/projects';
 
 /** The emulator starts a process for each function at its first event. */
 const TRIGGER_TIMEOUT_MS = 120_000;
-const POLL_INTERVAL_MS = 250;
+const waitForTriggers = (runAssertions) => waitUntilPassing(runAssertions, TRIGGER_TIMEOUT_MS);
 
 jest.setTimeout(2 * TRIGGER_TIMEOUT_MS);
 
@@ -38,18 +38,6 @@ async function createClient(account) {
     }),
     functions: getFunctions(app, getFunctionsUrl()),
   };
-}
-
-async function waitUntilPassing(runAssertions) {
-  const deadline = Date.now() + TRIGGER_TIMEOUT_MS;
-  while (Date.now() < deadline) {
-    try {
-      return await runAssertions();
-    } catch {
-      await sleep(POLL_INTERVAL_MS);
-    }
-  }
-  return runAssertions();
 }
 
 function sendOwnerMessage() {
@@ -125,7 +113,7 @@ test('triggers update the totals and notify the other member', async () => {
   });
   await sendOwnerMessage();
 
-  await waitUntilPassing(async () => {
+  await waitForTriggers(async () => {
     expect((await readData(`trees/${editor.id}`)).totalLogs).toBe(1);
     expect(await readData(`moments/${momentId}`)).toMatchObject({
       reactionCounts: { '🔥': 1 },
@@ -143,11 +131,11 @@ test('a deleted account leaves nothing, and its old ID token can write nothing',
   await createMoment(fixation);
   await sendOwnerMessage();
   await registerOwnerDevice();
-  await waitUntilPassing(async () => expect(await listNotifiedTopics(editor)).toHaveLength(2));
+  await waitForTriggers(async () => expect(await listNotifiedTopics(editor)).toHaveLength(2));
 
   await callOperation('deleteAccount', {}, ownerClient);
 
-  await waitUntilPassing(async () => expect(await findOwnerDocuments()).toEqual([]));
+  await waitForTriggers(async () => expect(await findOwnerDocuments()).toEqual([]));
   expect(listStoredFileIds().filter((id) => id.startsWith(avatar.id))).toEqual([]);
   expect((await readData(`fixations/${fixation.id}`)).ownerId).toBe(editor.id);
 

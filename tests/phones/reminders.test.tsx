@@ -18,10 +18,10 @@ import {
   tapNotification,
 } from './support/fakeNotifications';
 import { seedFixation } from './support/journalData';
-import { pickDateTime } from './support/pickers';
+import { createDeviceDate, pickDateTime } from './support/pickers';
 
-const TONIGHT = new Date('2026-06-17T20:00');
-const TOMORROW_NIGHT = new Date('2026-06-18T20:00');
+const TONIGHT = createDeviceDate('2026-06-17T20:00');
+const TOMORROW_NIGHT = createDeviceDate('2026-06-18T20:00');
 
 const listDueDates = () => listPendingRequests().map(({ trigger }) => new Date(trigger.date));
 const toggleReminder = () => pressControl(/Remind me/, 'switch');
@@ -43,8 +43,8 @@ describe('a reminder', () => {
     await pressControl('Friday', 'checkbox');
     await pickDateTime('Reminder time', '2026-06-17T07:45');
     expect(listDueDates().slice(0, 2)).toEqual([
-      new Date('2026-06-18T07:45'),
-      new Date('2026-06-20T07:45'),
+      createDeviceDate('2026-06-18T07:45'),
+      createDeviceDate('2026-06-20T07:45'),
     ]);
   });
 

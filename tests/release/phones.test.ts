@@ -23,6 +23,12 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     expect(findDevSources(buildDirectory)).toEqual([]);
   });
 
+  test('omits an unused component of a library that the app uses', () => {
+    const sources = listSources(buildDirectory).join('\n');
+    expect(sources).toContain('react-native-calendars/src/calendar/');
+    expect(sources).not.toContain('react-native-calendars/src/agenda/');
+  });
+
   test("holds the app's strings and none from dev/", () => {
     expect(findMarkers(buildDirectory, [APP_MARKER, ...DEV_MARKERS])).toEqual([APP_MARKER]);
   });

@@ -2,6 +2,7 @@ import { getMembershipId } from '@/lib/domain/documentIds';
 import type { InviteRejection } from '@/lib/domain/operations';
 import { getPeopleCapacity } from '@/lib/domain/plans';
 import { routes } from '@/lib/domain/routes';
+import { isolateName } from '@/lib/domain/text';
 import type { Fixation } from '@/lib/schemas/fixation';
 import type { Invite } from '@/lib/schemas/invite';
 import type { User } from '@/lib/schemas/user';
@@ -92,7 +93,7 @@ export const acceptInvite: OperationHandler<'acceptInvite'> = async (
     topic: 'invites',
     senderId: guest.id,
     title: 'An invite was refused',
-    body: `${guest.displayName} couldn't join because the fixation is full.`,
+    body: `${isolateName(guest.displayName)} couldn't join because the fixation is full.`,
     link: routes.members(invite.fixationId),
   }).catch(logNotificationFailure);
   return { outcome: 'full' };

@@ -9,6 +9,7 @@ import {
   MAX_LISTED_REACTIONS,
   setReaction,
 } from '@/lib/data/reactions';
+import { sumNumbers } from '@/lib/domain/numbers';
 import type { FixationAccess } from '@/lib/domain/permissions';
 import { useAction } from '@/lib/hooks/useAction';
 import { useLiveValue } from '@/lib/hooks/useLiveValue';
@@ -75,6 +76,8 @@ export function ReactionBar({
     return reactions.filter((reaction) => reaction.emoji === emoji).length;
   }
 
+  const totalCount = sumNumbers(emojiSchema.options.map(countReactions));
+  const unlistedCount = reactions ? totalCount - reactions.length : 0;
   return (
     <View className="gap-2 pt-2">
       <View role="group" aria-label="Reactions" className="flex-row flex-wrap gap-1.5">
@@ -93,6 +96,11 @@ export function ReactionBar({
         {reactions?.map((reaction) => (
           <ReactionAuthor key={reaction.id} reaction={reaction} />
         ))}
+        {unlistedCount > 0 && (
+          <Text size="caption" tone="secondary">
+            and {unlistedCount} more
+          </Text>
+        )}
       </View>
     </View>
   );

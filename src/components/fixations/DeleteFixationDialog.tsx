@@ -43,8 +43,10 @@ export function DeleteFixationDialog({
       {counts ? (
         <>
           <Text tone="secondary">
-            This removes its {formatCount(counts.totalCount, 'moment')}, photos, videos and chat for
-            everyone. It can&apos;t be undone.
+            This removes its{' '}
+            {counts.totalCount > 0 &&
+              `${formatCount(counts.totalCount, 'moment')}, photos, videos and `}
+            chat for everyone. It can&apos;t be undone.
           </Text>
           {counts.othersCount > 0 && (
             <Text tone="orange">

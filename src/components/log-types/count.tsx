@@ -45,7 +45,7 @@ function CountInput({
         placeholder="–"
         inputMode="numeric"
         selectTextOnFocus
-        className="w-24 text-center"
+        className="w-24 max-w-40 grow text-center"
         value={text}
         onChangeText={onChange}
       />

@@ -68,7 +68,7 @@ function NumberInput({
         label={label}
         placeholder={config.max === null ? '–' : `Up to ${formatNumber(config.max)}`}
         keyboardType={KEYBOARD_TYPE}
-        className="w-48"
+        className="w-48 max-w-72 grow"
         value={text}
         onChangeText={onChange}
       />

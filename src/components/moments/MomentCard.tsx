@@ -8,6 +8,7 @@ import { TouchableLink } from '@/components/ui/TouchableLink';
 import { isSubmitted, previewMoment } from '@/lib/domain/drafts';
 import { formatCount, formatRelativeDay } from '@/lib/domain/formatting';
 import { routes } from '@/lib/domain/routes';
+import { isolateName } from '@/lib/domain/text';
 import { useFixation } from '@/lib/hooks/useFixations';
 import { cacheMomentQuery } from '@/lib/hooks/useMoments';
 import { useToday } from '@/lib/hooks/useNow';
@@ -83,7 +84,7 @@ export const MomentCard = memo(function MomentCard({
           <Byline
             fixationId={fixation.id}
             userId={moment.authorId}
-            detail={showsFixationName ? `${fixation.name} · ${dayLabel}` : dayLabel}
+            detail={showsFixationName ? `${isolateName(fixation.name)} · ${dayLabel}` : dayLabel}
           />
           {draft && <DraftStatus draft={draft} />}
         </MomentSummary>

@@ -6,6 +6,7 @@ import { TouchableLink } from '@/components/ui/TouchableLink';
 import { listMediaRefs, readFields, summarizeField } from '@/lib/domain/fields';
 import { formatDay } from '@/lib/domain/formatting';
 import { routes } from '@/lib/domain/routes';
+import { isolateName } from '@/lib/domain/text';
 import { useFixation } from '@/lib/hooks/useFixations';
 import { previewDraft } from '@/lib/outbox/previewDraft';
 import type { Draft } from '@/lib/schemas/draft';
@@ -24,7 +25,7 @@ export function DraftRow({ draft }: { draft: Draft }): ReactElement {
       <View className="flex-row gap-3">
         <View className="flex-1 gap-1">
           <Text size="caption" tone="secondary">
-            {fixation?.name ?? 'A former fixation'} · {formatDay(day, 'shortDay')}
+            {isolateName(fixation?.name ?? 'A former fixation')} · {formatDay(day, 'shortDay')}
           </Text>
           <Text numberOfLines={2}>{summary}</Text>
         </View>

@@ -3,6 +3,7 @@ import { SeePlansButton } from '@/components/plans/SeePlansButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { createNoticesSource, dismissNotice } from '@/lib/data/users';
+import { isolateName } from '@/lib/domain/text';
 import { useAction } from '@/lib/hooks/useAction';
 import { useFixation } from '@/lib/hooks/useFixations';
 import { useLiveValue } from '@/lib/hooks/useLiveValue';
@@ -18,7 +19,7 @@ function NoticeBanner({ notice }: { notice: Notice }): ReactElement | null {
     <Banner
       icon={UsersIcon}
       color="orange"
-      message={`${notice.guestName} couldn't join ${fixation.name} because it is full.`}
+      message={`${isolateName(notice.guestName)} couldn't join ${fixation.name} because it is full.`}
     >
       <SeePlansButton reason="people-limit" />
       <Button variant="ghost" label="Dismiss" onPress={dismissal.run} />

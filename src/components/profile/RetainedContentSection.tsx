@@ -9,6 +9,7 @@ import { callOperation } from '@/lib/data/operations';
 import type { RetainedContent } from '@/lib/domain/operations';
 import { useAction } from '@/lib/hooks/useAction';
 import { requestConfirmation } from '@/lib/stores/confirmationStore';
+import { useConnectionStore } from '@/lib/stores/connectionStore';
 import { describeStoredContent } from './describeStoredContent';
 
 /** What the user still stores in fixations that they have left. Hidden when there is nothing. */
@@ -33,7 +34,10 @@ export function RetainedContentSection(): ReactElement {
     await refetch();
   });
 
-  if (entries.length === 0) return <StaleListBanner error={error} retry={refetch} />;
+  // Offline, the screen's own notice explains the failure.
+  const isOffline = useConnectionStore((state) => state.isOffline);
+  if (entries.length === 0)
+    return <StaleListBanner error={isOffline ? null : error} retry={refetch} />;
   return (
     <Section title="In fixations that you have left">
       <RowGroup>

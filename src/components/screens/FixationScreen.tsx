@@ -6,6 +6,7 @@ import { ChatTab } from '@/components/conversation/ChatTab';
 import { Composer } from '@/components/conversation/Composer';
 import { withFixationAccess } from '@/components/fixations/withFixationAccess';
 import { MomentsTab } from '@/components/moments/MomentsTab';
+import { InviteButton } from '@/components/people/InviteButton';
 import { MembersSummary } from '@/components/people/MembersSummary';
 import { StatsTab } from '@/components/stats/StatsTab';
 import { Banner } from '@/components/ui/Banner';
@@ -19,7 +20,7 @@ import { canLog, canManage, type FixationAccess } from '@/lib/domain/permissions
 import { routes } from '@/lib/domain/routes';
 import { hasUnreadMessages } from '@/lib/domain/unread';
 import { useRouteParams } from '@/lib/hooks/useRouteParams';
-import { ArchiveIcon, SearchIcon, SlidersHorizontalIcon, UserPlusIcon } from '@/theme/icons';
+import { ArchiveIcon, SearchIcon, SlidersHorizontalIcon } from '@/theme/icons';
 
 const TABS = [
   { key: 'moments', label: 'Moments', Content: MomentsTab },
@@ -68,14 +69,7 @@ function FixationTabs(access: FixationAccess): ReactElement {
       <Column className="gap-3 pb-3">
         <View className="-mt-1 flex-row flex-wrap items-center justify-between gap-2">
           <MembersSummary fixationId={fixation.id} memberCount={fixation.memberIds.length} />
-          {canManage(access) && (
-            <Button
-              variant="secondary"
-              icon={UserPlusIcon}
-              label="Invite"
-              onPress={() => router.push(routes.invites(fixation.id))}
-            />
-          )}
+          {canManage(access) && <InviteButton fixationId={fixation.id} />}
         </View>
         <SegmentedTabs
           tabs={TABS.map((entry) => ({

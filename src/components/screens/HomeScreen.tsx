@@ -68,10 +68,12 @@ export function HomeScreen(): ReactElement {
   const tree = useJournalStore((state) => state.tree);
   const fixations = useJournalStore((state) => state.fixations);
   const syncError = useSyncError();
+  const { isDesktop } = useLayout();
 
   return (
     <Screen
-      title="Heartwood"
+      // A desktop's side rail already shows the app's name.
+      title={isDesktop ? 'Home' : 'Heartwood'}
       width="grid"
       actions={
         <IconButton icon={SearchIcon} label="Search" onPress={() => router.push('/search')} />

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { callOperation } from '@/lib/data/operations';
 import type { OperationResult } from '@/lib/domain/operations';
 import { routes } from '@/lib/domain/routes';
+import { isolateName } from '@/lib/domain/text';
 import { useAction } from '@/lib/hooks/useAction';
 import { useRouteId } from '@/lib/hooks/useRouteParams';
 import { inviteTokenSchema } from '@/lib/schemas/invite';
@@ -61,7 +62,7 @@ function Invitation({ token }: { token: string }): ReactElement {
         <Cover templateKey={preview.templateKey} iconSize={56} className="h-44" />
         <View className="gap-2 p-5">
           <Text size="reading" tone="secondary">
-            {preview.ownerName} invited you to
+            {isolateName(preview.ownerName)} invited you to
           </Text>
           <Text headingLevel={2} size="title">
             {preview.fixationName}

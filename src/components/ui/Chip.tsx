@@ -20,7 +20,7 @@ export function Chip({ label, isSelected, trailingIcon, ...props }: ChipProps): 
     <Touchable
       {...props}
       aria-checked={props.role ? isSelected : undefined}
-      className="min-h-11 min-w-11 max-w-full justify-center"
+      className="min-h-11 min-w-11 max-w-full justify-center py-1"
     >
       <View
         className={`flex-row items-center justify-center gap-1.5 rounded-chip px-4 py-1.5 ${isSelected ? 'bg-purple' : 'bg-row'}`}

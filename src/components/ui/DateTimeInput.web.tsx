@@ -21,6 +21,8 @@ export const DateTimeInput: DateTimeInputComponent = ({
         setIsIncomplete(target.value === '');
         onChange(target.value || null);
       }}
+      // The default width leaves no space between a date and the picker's icon.
+      style={mode === 'date' ? { width: '10.5em' } : undefined}
       onBlur={() => setIsIncomplete(false)}
       className="box-border min-h-12 max-w-full rounded-input border-0 bg-row px-3 font-regular text-input text-primary web:outline-2 web:-outline-offset-2 web:outline-purple web:focus-within:outline"
     />

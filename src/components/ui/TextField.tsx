@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Field } from './Field';
+import { PasswordBox } from './PasswordBox';
 import { TextBox, type TextBoxProps } from './TextBox';
 
 export interface TextFieldProps extends TextBoxProps {
@@ -8,9 +9,10 @@ export interface TextFieldProps extends TextBoxProps {
 }
 
 export function TextField({ error, hint, className, ...props }: TextFieldProps): ReactElement {
+  const Box = props.secureTextEntry ? PasswordBox : TextBox;
   return (
     <Field label={props.label} error={error} hint={hint} className={className}>
-      <TextBox {...props} isInvalid={error !== undefined} />
+      <Box {...props} isInvalid={error !== undefined} />
     </Field>
   );
 }

@@ -40,6 +40,7 @@ export const VirtualList: VirtualListComponent = ({
   const scrollerRef = useRef<HTMLDivElement>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
+  // eslint-disable-next-line react-hooks/incompatible-library -- The app does not use React Compiler.
   const virtualizer = useVirtualizer({
     count: items.length,
     getItemKey: useCallback((index: number) => items[index]?.id ?? index, [items]),

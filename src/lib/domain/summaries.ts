@@ -13,19 +13,20 @@ import { readFields } from './fields';
 import type { Measurement, Totals } from './log-kinds/types';
 import { deduplicateTags } from './tags';
 
-const MICROS_PER_UNIT = 1e6;
+/** Amounts are scaled as text, because multiplying or dividing a large one would round it. */
+const MICRO_DIGITS = 6;
 const EMPTY_TALLY: Tally = { count: 0, sumMicros: '0', optionCounts: {} };
 
 function createTally({ amount, optionIds = [] }: Measurement): Tally {
   return {
     count: 1,
-    sumMicros: BigInt(Math.round(amount * MICROS_PER_UNIT)).toString(),
+    sumMicros: BigInt(amount.toFixed(MICRO_DIGITS).replace('.', '')).toString(),
     optionCounts: Object.fromEntries(optionIds.map((optionId) => [optionId, 1])),
   };
 }
 
 export function convertTallyToTotals({ count, sumMicros, optionCounts }: Tally): Totals {
-  return { count, sum: Number(sumMicros) / MICROS_PER_UNIT, optionCounts };
+  return { count, sum: Number(`${sumMicros}e-${MICRO_DIGITS}`), optionCounts };
 }
 
 export function addTallies(tallies: Tallies, change: Tallies, sign: Sign = 1): Tallies {

@@ -37,3 +37,9 @@ export function hashText(text: string): number {
 export function isRightToLeft(text: string): boolean {
   return /^[^A-Za-z\u00c0-\u058f\u0900-\u1fff\u3040-\ud7ff]*[\u0590-\u08ff]/.test(text);
 }
+
+/** Keeps a right-to-left `name` from reversing the English sentence that it is part of. */
+export function isolateName(name: string): string {
+  // A left-to-right mark, then the name between a right-to-left isolate and its terminator.
+  return isRightToLeft(name) ? `\u200e\u2067${name}\u2069` : name;
+}

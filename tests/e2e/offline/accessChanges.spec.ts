@@ -9,10 +9,16 @@ import {
   queryData,
   server,
 } from '../../support/testData';
-import { getButton, getField, getText, signIn, submitSignIn } from '../support/actions';
-import { expect, test } from '../support/fixtures';
 import {
   confirmDialog,
+  getButton,
+  getField,
+  getText,
+  signIn,
+  submitSignIn,
+} from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import {
   expectNoStoredDrafts,
   getLink,
   goOffline,
@@ -89,22 +95,28 @@ test('an editor who was removed while offline loses the fixation and keeps the d
   expect(requestUrls.filter((url) => /documents:(batchGet|commit)/.test(url))).toEqual([]);
 });
 
-test('drafts are erased when the account is deleted, but not when its document is unreadable', async ({
-  page,
-}) => {
-  const { account, fixation } = await openJournal(page);
-  const userDocument = server.firestore.doc(`users/${account.id}`);
-  await getButton(page, '+ Log').click();
-  await getField(page, 'Note').fill('Half a thought');
+test.describe('an unsaved draft', () => {
+  let journal;
 
-  await userDocument.update({ plan: 'plan-of-a-newer-release' });
-  // Listeners report in order, so the new name shows that the app has seen the change above.
-  await server.firestore.doc(`fixations/${fixation.id}`).update({ name: 'Renamed' });
-  await expect(page.getByRole('heading', { name: 'Renamed' })).toBeVisible();
-  await page.reload();
-  await expect(getField(page, 'Note')).toHaveValue('Half a thought');
+  test.beforeEach(async ({ page }) => {
+    journal = await openJournal(page);
+    await getButton(page, '+ Log').click();
+    await getField(page, 'Note').fill('Half a thought');
+  });
 
-  await userDocument.delete();
-  await expect(getField(page, 'Email')).toBeVisible();
-  await expectNoStoredDrafts(page);
+  test("is kept when the user's document is unreadable", async ({ page }) => {
+    const { account, fixation } = journal;
+    await server.firestore.doc(`users/${account.id}`).update({ plan: 'plan-of-a-newer-release' });
+    // Listeners report in order, so the new name shows that the app has seen the change above.
+    await server.firestore.doc(`fixations/${fixation.id}`).update({ name: 'Renamed' });
+    await expect(page.getByRole('heading', { name: 'Renamed' })).toBeVisible();
+    await page.reload();
+    await expect(getField(page, 'Note')).toHaveValue('Half a thought');
+  });
+
+  test('is erased when the account is deleted', async ({ page }) => {
+    await server.firestore.doc(`users/${journal.account.id}`).delete();
+    await expect(getField(page, 'Email')).toBeVisible();
+    await expectNoStoredDrafts(page);
+  });
 });

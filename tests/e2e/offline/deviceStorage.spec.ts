@@ -1,13 +1,7 @@
 import { createPhoto } from '../../fixtures';
-import { getButton, getField, getText, pickFiles } from '../support/actions';
+import { confirmDialog, getButton, getField, getText, pickFiles } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import {
-  confirmDialog,
-  expectStoredNotes,
-  getAttachedPhoto,
-  getLink,
-  openJournal,
-} from './offlineActions';
+import { expectStoredNotes, getAttachedPhoto, getLink, openJournal } from './offlineActions';
 
 const DISK_FULL_MESSAGE = /This device has no space left/;
 

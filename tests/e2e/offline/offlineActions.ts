@@ -74,10 +74,6 @@ export async function openUnsentDraft(page, note) {
   await getLink(page, note).click();
 }
 
-export function confirmDialog(page, buttonName) {
-  return getButton(page.getByRole('dialog'), buttonName).click();
-}
-
 export async function expectStoredNotes(fixation, expectedNotes) {
   await expect
     .poll(async () => {
@@ -88,7 +84,7 @@ export async function expectStoredNotes(fixation, expectedNotes) {
 }
 
 export async function expectLocalImage(scope) {
-  // The placeholder is also a `blob:` image, of at most 32 pixels.
+  // A placeholder has at most 32 pixels.
   await expect
     .poll(() =>
       scope

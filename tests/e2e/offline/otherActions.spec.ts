@@ -1,9 +1,8 @@
 import { REQUEST_TIMEOUT_MS } from '@/lib/data/timeouts';
 import { queryData } from '../../support/testData';
-import { getButton, getField, getText } from '../support/actions';
+import { confirmDialog, getButton, getField, getText } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import {
-  confirmDialog,
   expectNoStoredDrafts,
   expectStoredNotes,
   getLink,
@@ -32,23 +31,6 @@ async function expectNoSpinner(page) {
   });
 }
 
-test('offline, reacting, commenting and chatting are refused at once', async ({ page }) => {
-  await openJournal(page, { note: 'Before the trip' });
-  await goOffline(page);
-
-  await getLink(page, 'Before the trip').click();
-  await getButton(page, '🔥').click();
-  await expect(getUnreachableAlert(page)).toBeVisible();
-  await getField(page, 'Comment').fill('Lovely');
-  await expect(getButton(page, 'Send')).toBeDisabled();
-
-  await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Chat' }).click();
-  await getField(page, 'Message').fill('Hello');
-  await expect(getText(page, 'Offline')).toBeVisible();
-  await expect(getButton(page, 'Send')).toBeDisabled();
-});
-
 test('offline, no screen keeps loading', async ({ page }) => {
   await openJournal(page, { note: 'Before the trip' });
   await goOffline(page);
@@ -69,7 +51,7 @@ test('offline, no screen keeps loading', async ({ page }) => {
 test.describe('on a stalled connection', () => {
   test.beforeEach(({ page }) => page.clock.install());
 
-  test('a list and an action end with a message', async ({ page }) => {
+  test('an action ends with a message', async ({ page }) => {
     await openJournal(page);
     await stallBackendRequests(page);
     await getButton(page, 'Invite').click();
@@ -84,7 +66,7 @@ test.describe('on a stalled connection', () => {
     await expectNoSpinner(page);
   });
 
-  test('a chat message is marked as not sent, and arrives once when the link returns', async ({
+  test('a chat message is marked as not sent, and arrives once when requests resume', async ({
     page,
   }) => {
     const { fixation } = await openJournal(page);
@@ -125,4 +107,31 @@ test.describe('on a stalled connection', () => {
     await expectNoStoredDrafts(page);
     await expectStoredNotes(fixation, ['Ferry at dawn']);
   });
+});
+
+test.describe("offline, on a moment's page", () => {
+  test.beforeEach(async ({ page }) => {
+    await openJournal(page, { note: 'Before the trip' });
+    await goOffline(page);
+    await getLink(page, 'Before the trip').click();
+  });
+
+  test('a reaction is refused at once', async ({ page }) => {
+    await getButton(page, '🔥').click();
+    await expect(getUnreachableAlert(page)).toBeVisible();
+    await expect(getButton(page, '🔥')).toHaveAttribute('aria-pressed', 'false');
+  });
+
+  test('a comment cannot be sent', async ({ page }) => {
+    await getField(page, 'Comment').fill('Lovely');
+    await expect(getButton(page, 'Send')).toBeDisabled();
+  });
+});
+
+test('offline, the calendar marks the day of a queued moment', async ({ page }) => {
+  await openJournal(page);
+  await goOffline(page);
+  await logMoment(page, 'Ferry at dawn');
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await expect(getButton(page, /, 1 moment$/)).toBeVisible();
 });

@@ -3,10 +3,9 @@ import { createCaller } from '../../../dev/seed/builders';
 import { deleteContent } from '../../../functions/src/deletion/deleteContent';
 import { createPhoto } from '../../fixtures';
 import { readData, server } from '../../support/testData';
-import { getButton, getText } from '../support/actions';
+import { confirmDialog, getButton, getText } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import {
-  confirmDialog,
   editNote,
   expectNoStoredDrafts,
   expectStoredNotes,

@@ -50,3 +50,7 @@ export async function expectStoredImage(scope) {
   const image = scope.locator('img[src*="/files/"]').first();
   await expect.poll(() => image.evaluate((element) => element.naturalWidth)).toBeGreaterThan(0);
 }
+
+export function confirmDialog(page, buttonName) {
+  return getButton(page.getByRole('dialog'), buttonName).click();
+}

@@ -1,24 +1,19 @@
 import { existsSync } from 'node:fs';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { isDeepStrictEqual } from 'node:util';
 import { listFileIds } from '@/lib/domain/documentIds';
 import { sumNumbers } from '@/lib/domain/numbers';
 import { getMediaPath } from '../../../dev/media-server/mediaDirectory';
 import { BYTES_PER_PHOTO } from '../../lib/outbox/support/drafts';
 import { queryData, readData } from '../../support/testData';
+import { waitUntilPassing } from '../../support/waitUntilPassing';
 
 const TRIGGER_TIMEOUT_MS = 45_000;
-const POLL_INTERVAL_MS = 200;
 
 /** Triggers run after a write returns, so this polls until `readValue` resolves to `expected`. */
-async function waitUntilEqual(readValue, expected) {
-  const deadline = Date.now() + TRIGGER_TIMEOUT_MS;
-  let actual = await readValue();
-  while (!isDeepStrictEqual(actual, expected) && Date.now() < deadline) {
-    await sleep(POLL_INTERVAL_MS);
-    actual = await readValue();
-  }
-  expect(actual).toEqual(expected);
+function waitUntilEqual(readValue, expected) {
+  return waitUntilPassing(
+    async () => expect(await readValue()).toEqual(expected),
+    TRIGGER_TIMEOUT_MS,
+  );
 }
 
 export function listMoments(fixation) {

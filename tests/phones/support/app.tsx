@@ -35,6 +35,10 @@ routeContext.keys().forEach(routeContext);
 
 const appStateListeners = new Set<(appState: string) => void>();
 export const subscriptionService = { purchase: jest.fn(), restore: jest.fn() };
+export const pushService = {
+  register: jest.fn(async () => undefined),
+  unregister: jest.fn(async () => undefined),
+};
 
 /** Runs pending promises, renders and short timers. */
 async function flushPendingUpdates() {
@@ -55,6 +59,7 @@ export async function launchApp(location = '/') {
     signInProviders: [],
     mediaStore: { getUrl: async (id) => `https://media.example/${id}` },
     subscriptionService,
+    pushService,
   });
   await startSession();
   await Promise.all([useAppLockStore, useReminderStore].map(({ persist }) => persist.rehydrate()));

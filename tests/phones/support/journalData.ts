@@ -7,8 +7,8 @@ import {
 } from '@/lib/domain/summaries';
 import { writeDocument } from './fakeFirestore';
 
-/** Noon on Wednesday 17 June 2026, in the time zone of the machine. */
-export const NOW = Date.parse('2026-06-17T12:00:00');
+/** Noon on Wednesday 17 June 2026, in New York, which is the zone of the preset's device. */
+export const NOW = Date.parse('2026-06-17T12:00:00-04:00');
 const MOMENT_TIME = Date.parse('2026-06-16T18:30:00Z');
 
 export const LOG_TYPES = [

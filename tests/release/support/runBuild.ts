@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
+import { readFileSync } from 'node:fs';
+import { parseEnv, promisify } from 'node:util';
 
 /** Allows for a cold Metro cache on a busy machine. */
 export const BUILD_TIMEOUT_MS = 30 * 60_000;
@@ -7,12 +8,15 @@ export const BUILD_TIMEOUT_MS = 30 * 60_000;
 /** Jest sets NODE_ENV to `test`, and the caller's own release settings must not reach a build. */
 const EXCLUDED_VARIABLE_PATTERN = /^(NODE_ENV|JEST_|EXPO_PUBLIC_)/;
 
+/** Applies `.env` without the developer's `.env.local`. */
+const COMMITTED_VARIABLES = { ...parseEnv(readFileSync('.env', 'utf8')), EXPO_NO_DOTENV: '1' };
+
 /** Resolves to the command's stdout followed by its stderr. */
 export async function runWithSettings(command, args, settings = {}) {
   const inheritedVariables = Object.entries(process.env).filter(
     ([name]) => !EXCLUDED_VARIABLE_PATTERN.test(name),
   );
-  const env = { ...Object.fromEntries(inheritedVariables), EXPO_NO_DOTENV: '1', ...settings };
+  const env = { ...Object.fromEntries(inheritedVariables), ...COMMITTED_VARIABLES, ...settings };
   const { stdout, stderr } = await promisify(execFile)(command, args, { env });
   return stdout + stderr;
 }
