@@ -11,8 +11,14 @@ import { Column } from './Column';
 import type { VirtualListComponent } from './VirtualList.types';
 
 const ESTIMATED_ROW_HEIGHT = 400;
+const MIN_ROW_HEIGHT = 80;
 /** The size for the first render, before the list is measured. */
 const INITIAL_RECT = { width: 0, height: 2 * ESTIMATED_ROW_HEIGHT };
+
+/** Too high an estimate for a new first row would unmount rows that are still in view. */
+function estimateRowHeight(index: number): number {
+  return index === 0 ? MIN_ROW_HEIGHT : ESTIMATED_ROW_HEIGHT;
+}
 
 /** The visible rows, and as many again on each side. */
 function listMountedIndexes(range: Range): number[] {
@@ -24,9 +30,11 @@ function listMountedIndexes(range: Range): number[] {
 
 /** Scrolling renders as a transition, so that React spreads a new row over several frames. */
 const observeOffsetInTransition: typeof observeElementOffset = (virtualizer, onOffset) =>
-  observeElementOffset(virtualizer, (offset, isScrolling) =>
-    startTransition(() => onOffset(offset, isScrolling)),
-  );
+  observeElementOffset(virtualizer, (offset, isScrolling) => {
+    // A scroll can end after another screen has opened, and a hidden list reports an offset of 0.
+    const isHidden = virtualizer.scrollElement?.clientHeight === 0;
+    if (!isHidden) startTransition(() => onOffset(offset, isScrolling));
+  });
 
 /** FlashList recycles rows out of document order, which the Tab key and screen readers follow. */
 export const VirtualList: VirtualListComponent = ({
@@ -45,7 +53,7 @@ export const VirtualList: VirtualListComponent = ({
     count: items.length,
     getItemKey: useCallback((index: number) => items[index]?.id ?? index, [items]),
     getScrollElement: () => scrollerRef.current,
-    estimateSize: () => ESTIMATED_ROW_HEIGHT,
+    estimateSize: estimateRowHeight,
     rangeExtractor: listMountedIndexes,
     initialRect: INITIAL_RECT,
     scrollMargin: headerHeight,

@@ -1,5 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { trackFirestoreChannels } from './firestoreChannels';
+import { trackFirestoreListeners } from './firestoreListeners';
 
 /**
  * Chromium itself logs every refused or failed request, also one that the app handles. That includes
@@ -19,10 +19,10 @@ function collectErrors(context, errors) {
 
 export const test = baseTest.extend({
   context: async ({ context }, provide) => {
-    const terminateChannels = trackFirestoreChannels(context);
+    const removeListeners = trackFirestoreListeners(context);
     await provide(context);
     await context.close();
-    await terminateChannels();
+    await removeListeners();
   },
 
   /** Every test fails when the app logs an error or throws. */
@@ -41,13 +41,13 @@ export const test = baseTest.extend({
     const devices = [];
     await provide(async (contextOptions = {}) => {
       const context = await browser.newContext(contextOptions);
-      devices.push({ context, terminateChannels: trackFirestoreChannels(context) });
+      devices.push({ context, removeListeners: trackFirestoreListeners(context) });
       collectErrors(context, consoleErrors);
       return context.newPage();
     });
-    for (const { context, terminateChannels } of devices) {
+    for (const { context, removeListeners } of devices) {
       await context.close();
-      await terminateChannels();
+      await removeListeners();
     }
   },
 });
