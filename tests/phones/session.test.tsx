@@ -40,7 +40,7 @@ describe('a typed message', () => {
     expect(await AsyncStorage.getItem('composer')).not.toContain('Half a thought');
   });
 
-  test('stored in format version 1 is restored', async () => {
+  test('stored under a bare thread id is restored', async () => {
     const record = { version: 1, state: { hikes: 'From version 1' } };
     await AsyncStorage.setItem('composer', JSON.stringify(record));
     await relaunchApp(CHAT_PATH);

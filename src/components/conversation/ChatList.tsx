@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
-import { useListProps } from '@/components/ui/useListProps';
+import { getListProps } from '@/components/ui/getListProps';
 import type { ChatListComponent } from './ChatList.types';
 
 /** Opens at the newest message, follows new ones, and keeps its position as older ones load. */
@@ -18,10 +18,8 @@ export const ChatList: ChatListComponent = ({ sentItemId, ...props }) => {
 
   return (
     <FlashList
-      {...useListProps(props)}
+      {...getListProps(props)}
       ref={listRef}
-      // No key closes the keyboard of a multiline input on iOS.
-      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onStartReached={props.onLoadMore}
       onStartReachedThreshold={0.2}

@@ -12,7 +12,7 @@ import { usePhotoPicker } from '@/lib/hooks/useMediaPicker';
 import { useOutbox } from '@/lib/hooks/useOutbox';
 import { useUserId } from '@/lib/hooks/useUserId';
 import { LIMITS } from '@/lib/schemas/limits';
-import { getComposerText, setComposerText, useComposerStore } from '@/lib/stores/composerStore';
+import { getComposerKey, useComposerStore } from '@/lib/stores/composerStore';
 import { useConnectionStore } from '@/lib/stores/connectionStore';
 import { ImagePlusIcon, SendIcon, XIcon } from '@/theme/icons';
 
@@ -55,18 +55,17 @@ export const Composer = memo(function Composer({
   momentId,
 }: ComposerProps): ReactElement {
   const { label, maxLength, errorCode } = momentId === null ? MESSAGE_SETTINGS : COMMENT_SETTINGS;
-  const threadId = momentId ?? fixationId;
-  const userId = useUserId();
+  const key = getComposerKey(useUserId(), momentId ?? fixationId);
   const outbox = useOutbox();
   const isOffline = useConnectionStore((state) => state.isOffline);
-  const text = useComposerStore((state) => state[userId]?.[threadId] ?? '');
+  const text = useComposerStore((state) => state[key] ?? '');
   const [image, setImage] = useState<PreparedMedia | null>(null);
   const picker = usePhotoPicker(setImage);
 
   const send = useAction(async () => {
     await outbox.submitPost({ fixationId, momentId, text: text.trim() }, image);
     // Keeps whatever was typed while the post was being written to disk.
-    setComposerText(userId, threadId, getComposerText(userId, threadId).replace(text, ''));
+    useComposerStore.setState((state) => ({ [key]: state[key]?.replace(text, '') }));
     setImage(null);
   });
 
@@ -120,7 +119,7 @@ export const Composer = memo(function Composer({
           placeholder={label}
           className="max-h-32 flex-1"
           value={text}
-          onChangeText={(newText) => setComposerText(userId, threadId, newText)}
+          onChangeText={(newText) => useComposerStore.setState({ [key]: newText })}
           onKeyPress={handleKeyPress}
         />
         <IconButton

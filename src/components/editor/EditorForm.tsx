@@ -1,10 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
-import { ErrorText } from '@/components/ui/ErrorText';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useAction } from '@/lib/hooks/useAction';
 import { useLeaveScreen } from '@/lib/hooks/useLeaveScreen';
 import { useOutbox } from '@/lib/hooks/useOutbox';
@@ -12,23 +9,8 @@ import { requestConfirmation } from '@/lib/stores/confirmationStore';
 import { useConnectionStore } from '@/lib/stores/connectionStore';
 import { useEditorSession } from './editorContext';
 import { EditorFields } from './EditorFields';
+import { SaveControls } from './SaveControls';
 import { UploadProgress } from './UploadProgress';
-
-function PreparationProgress(): ReactElement | null {
-  const { totalCount, doneCount } = useStore(
-    useEditorSession().state,
-    (state) => state.preparation,
-  );
-  if (totalCount === 0) return null;
-  return (
-    <>
-      <Text size="caption" tone="secondary">
-        Preparing {doneCount + 1} of {totalCount}
-      </Text>
-      <ProgressBar label="Preparing photos and videos" fraction={doneCount / totalCount} />
-    </>
-  );
-}
 
 export function EditorForm({
   title,
@@ -40,20 +22,17 @@ export function EditorForm({
   const session = useEditorSession();
   const outbox = useOutbox();
   const { goBack } = useLeaveScreen();
-  const { target, hasChanges, formErrors, storageError } = useStore(session.state);
+  const draftId = useStore(session.state, ({ target }) => target.id);
+  const hasChanges = useStore(session.state, (state) => state.hasChanges);
+  const [isUploading, setIsUploading] = useState(false);
 
-  const save = useAction(
-    async (): Promise<'invalid' | 'uploading' | 'closed'> => {
-      if ((await session.submit()) === 'invalid') return 'invalid';
-      const hasFiles = outbox.drafts
-        .getState()
-        .items.some(({ id, files }) => id === target.id && files.length > 0);
-      if (hasFiles && !useConnectionStore.getState().isOffline) return 'uploading';
-      goBack(parentPath);
-      return 'closed';
-    },
-    { hasInlineError: true, worksOffline: true },
-  );
+  function handleQueued(): void {
+    const hasFiles = outbox.drafts
+      .getState()
+      .items.some(({ id, files }) => id === draftId && files.length > 0);
+    if (hasFiles && !useConnectionStore.getState().isOffline) setIsUploading(true);
+    else goBack(parentPath);
+  }
 
   const discard = useAction(
     async () => {
@@ -69,10 +48,10 @@ export function EditorForm({
     { worksOffline: true },
   );
 
-  if (save.result === 'uploading') {
+  if (isUploading) {
     return (
       <Screen title={title} parentPath={parentPath}>
-        <UploadProgress draftId={target.id} parentPath={parentPath} />
+        <UploadProgress draftId={draftId} parentPath={parentPath} />
       </Screen>
     );
   }
@@ -81,18 +60,7 @@ export function EditorForm({
       title={title}
       parentPath={parentPath}
       actions={hasChanges && <Button variant="ghost" label="Discard" onPress={discard.run} />}
-      footer={
-        <>
-          <PreparationProgress />
-          <ErrorText message={formErrors?.summary} error={storageError ?? save.error} />
-          <Button
-            isLarge
-            label="Save"
-            isLoading={save.isPending || save.result === 'closed'}
-            onPress={save.run}
-          />
-        </>
-      }
+      footer={<SaveControls onQueued={handleQueued} />}
     >
       <EditorFields />
     </Screen>

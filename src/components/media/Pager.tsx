@@ -44,8 +44,9 @@ export function Pager<Item>({
           defaultIndex={initialIndex}
           renderWindowSize={3}
           style={{ width: size.width, height: size.height }}
+          // With two fingers, the swipe would start before a pinch does and cancel it.
           onConfigurePanGesture={(gesture) =>
-            gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])
+            gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]).maxPointers(1)
           }
           onSnapToItem={onIndexChange}
           renderItem={(info) => (

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useListProps } from './useListProps';
+import { getListProps } from './getListProps';
 import type { VirtualListComponent } from './VirtualList.types';
 
 /** Lists are newest first, so a new item must appear at the top instead of above the view. */
@@ -7,8 +7,7 @@ const SCROLL_ANCHORING = { disabled: true };
 
 export const VirtualList: VirtualListComponent = (props) => (
   <FlashList
-    {...useListProps(props)}
-    keyboardDismissMode="on-drag"
+    {...getListProps(props)}
     maintainVisibleContentPosition={SCROLL_ANCHORING}
     onEndReached={props.onLoadMore}
     onEndReachedThreshold={1}

@@ -87,8 +87,7 @@ export function createPagedSource<Name extends PagedCollection>(
         (items, snapshots) => {
           // A query with the end cursor reads the whole page again, so it waits for a change.
           if (isBoundedBySize && page.endCursor) {
-            stopListening(page);
-            startListening(page);
+            restartListening(page);
             return;
           }
           page.nextCursor = snapshots[pageSize - 1] ?? null;
@@ -103,10 +102,17 @@ export function createPagedSource<Name extends PagedCollection>(
       page.unsubscribe = null;
     }
 
+    function restartListening(page: Page): void {
+      stopListening(page);
+      startListening(page);
+    }
+
     function loadMore(): void {
       const cursor = lastPage.nextCursor;
       if (!cursor) return;
       lastPage.endCursor = cursor;
+      // New items arrive in the first page, which must report each one without a restart's delay.
+      if (pages.length === 1) restartListening(lastPage);
       lastPage = createPage(cursor);
       pages.push(lastPage);
       startListening(lastPage);

@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PreparedMedia } from '@/lib/device/media/types';
 import type { SubmittedDraft } from '@/lib/domain/drafts';
@@ -16,6 +17,8 @@ import { uploadFiles } from './uploadFiles';
 
 /** A post's files are saved just before its record, so a newer file may be about to get one. */
 const ORPHAN_MIN_AGE_MS = 60_000;
+/** Short, because a sign-out waits for it. */
+const RELEASE_TIMEOUT_MS = 2_000;
 
 /** Everything that one account has written on this device and the server has not confirmed. */
 export interface Outbox extends DraftActions, PostActions {
@@ -95,14 +98,12 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
     erase: async () => {
       await loaded;
       close();
-      const reservedFileIds = [
-        ...drafts.state.getState().items.flatMap((draft) => draft.reservedFileIds),
-        ...posts.state.getState().items.flatMap(({ files }) => files.map(({ id }) => id)),
-      ];
+      const fileIds = drafts.state.getState().items.flatMap((draft) => draft.reservedFileIds);
       await Promise.all([drafts.removeAll(), posts.removeAll()]);
       await removeOrphanFiles(dependencies, Infinity);
       // If this fails, the server's sweep of unattached files releases them later.
-      await releaseFiles(dependencies.backend, reservedFileIds).catch(() => undefined);
+      const release = releaseFiles(dependencies.backend, fileIds);
+      await pTimeout(release, { milliseconds: RELEASE_TIMEOUT_MS }).catch(() => undefined);
     },
   };
 }

@@ -33,7 +33,8 @@ async function deliverSubmission(
 
   // Otherwise a file that the author has replaced would count against the quota for this upload.
   const unusedFileIds = draft.reservedFileIds.filter((id) => !usedFileIds.includes(id));
-  await releaseFiles(dependencies.backend, unusedFileIds);
+  // A failure must not delay the moment, and `cleanUpDraft` releases the same files again.
+  await releaseFiles(dependencies.backend, unusedFileIds).catch(() => undefined);
 
   if (files.some(({ id }) => !draft.reservedFileIds.includes(id))) {
     // Recorded before the request, so that a reservation whose reply is lost is still released.

@@ -14,6 +14,9 @@ export const signUpSchema = signUpProfileSchema.extend({
     .refine((email) => EMAIL_PATTERN.test(email), 'Enter an email address, like name@example.com.'),
   password: z
     .string()
-    .min(LIMITS.passwordMinLength, `Use at least ${LIMITS.passwordMinLength} characters.`),
+    .refine(
+      (password) => [...password].length >= LIMITS.passwordMinLength,
+      `Use at least ${LIMITS.passwordMinLength} characters.`,
+    ),
 });
 export type SignUp = z.infer<typeof signUpSchema>;

@@ -1,23 +1,25 @@
-import pLimit from 'p-limit';
-import { withTimeout } from '@/lib/data/timeouts';
+import { AppState } from 'react-native';
+import { subscribeToNetworkChanges } from '@/lib/device/network';
 import { getAppConfig } from '@/lib/services/appConfig';
 import { useSessionStore } from '@/lib/stores/sessionStore';
 
-/** In order, so that a slow `register` cannot complete after the `unregister` of a sign-out. */
-const enqueue = pLimit(1);
-
-/** Ignores a failure, because both callers run again on the next connection. */
-async function callPushService(methodName: 'register' | 'unregister'): Promise<void> {
-  const { pushService } = getAppConfig();
-  if (pushService)
-    await enqueue(() => withTimeout(pushService[methodName]()).catch(() => undefined));
-}
-
-export function registerForPush(): Promise<void> {
-  return callPushService('register');
-}
-
-/** A sign-out can happen offline, so this also runs at start and when the network changes. */
+/** Ignores a failure, which `retryPushUnregistration` covers. */
 export async function unregisterIfSignedOut(): Promise<void> {
-  if (!useSessionStore.getState().login) await callPushService('unregister');
+  const { login, isReady } = useSessionStore.getState();
+  const { pushService } = getAppConfig();
+  if (isReady && !login) await pushService?.unregister().catch(() => undefined);
+}
+
+/** A failure only costs notifications, and the next connection tries again. */
+export async function registerForPush(): Promise<void> {
+  const { pushService } = getAppConfig();
+  await pushService?.register().catch(() => undefined);
+  // The user may have signed out while `register` was running.
+  await unregisterIfSignedOut();
+}
+
+/** A sign-out can happen offline, so the device unregisters again when a connection is likely. */
+export function retryPushUnregistration(): void {
+  subscribeToNetworkChanges(() => void unregisterIfSignedOut());
+  AppState.addEventListener('change', () => void unregisterIfSignedOut());
 }

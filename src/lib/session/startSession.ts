@@ -1,5 +1,4 @@
 import { subscribeToLogin, type Login } from '@/lib/data/auth';
-import { subscribeToNetworkChanges } from '@/lib/device/network';
 import { subscribeToOtherTabs } from '@/lib/device/otherTabs';
 import { sharing } from '@/lib/device/sharing';
 import { COMPOSER_STORAGE_KEY, useComposerStore } from '@/lib/stores/composerStore';
@@ -8,7 +7,7 @@ import { useJournalStore } from '@/lib/stores/journalStore';
 import { queryClient } from '@/lib/stores/queryClient';
 import { useRecentMomentsStore } from '@/lib/stores/recentMomentsStore';
 import { useSessionStore } from '@/lib/stores/sessionStore';
-import { unregisterIfSignedOut } from './pushRegistration';
+import { retryPushUnregistration, unregisterIfSignedOut } from './pushRegistration';
 import { retainThumbnails } from './retainThumbnails';
 
 function resetCaches(userId: string | null): void {
@@ -39,7 +38,7 @@ export async function startSession(): Promise<void> {
     applyLogin(login);
   }
   subscribeToLogin(applyLogin);
-  subscribeToNetworkChanges(() => void unregisterIfSignedOut());
+  retryPushUnregistration();
   // Otherwise this tab's next write would drop the text that another tab has stored.
   subscribeToOtherTabs((key) => {
     if (key === COMPOSER_STORAGE_KEY) void useComposerStore.persist.rehydrate();

@@ -6,44 +6,47 @@ import { useSessionStore } from './sessionStore';
 
 export const COMPOSER_STORAGE_KEY = 'composer';
 
-/** A thread id is the id of a fixation for its chat, or of a moment for its comments. */
-type TextsByThreadId = Record<string, string | undefined>;
-type TextsByUserId = Record<string, TextsByThreadId | undefined>;
+/** By `getComposerKey`. */
+type ComposerState = Record<string, string | undefined>;
 
-/** Version 1 held the texts of the signed-in user only. */
-function migrateFromVersion1(texts: unknown): TextsByUserId {
-  const { login } = useSessionStore.getState();
-  return login ? { [login.userId]: texts as TextsByThreadId } : {};
+/** `threadId` is the id of a fixation for its chat, or of a moment for its comments. */
+export function getComposerKey(userId: string, threadId: string): string {
+  return `${userId}:${threadId}`;
+}
+
+/** Release 1.0 stored the signed-in user's texts under bare thread ids. */
+function migrateKeys(storedState: ComposerState = {}): ComposerState {
+  const userId = useSessionStore.getState().login?.userId ?? '';
+  return Object.fromEntries(
+    Object.entries(storedState).map(([key, text]) => [
+      key.includes(':') ? key : getComposerKey(userId, key),
+      text,
+    ]),
+  );
 }
 
 /** Text that is typed but not sent. Like a draft, it survives a restart and an expired login. */
-export const useComposerStore = create<TextsByUserId>()(
-  persist((): TextsByUserId => ({}), {
+export const useComposerStore = create<ComposerState>()(
+  persist((): ComposerState => ({}), {
     name: COMPOSER_STORAGE_KEY,
-    version: 2,
-    migrate: migrateFromVersion1,
+    version: 1,
     storage: createPersistStorage(AsyncStorage),
+    partialize: (state) => Object.fromEntries(Object.entries(state).filter(([, text]) => text)),
     // The default merge would keep text that another tab has sent.
-    merge: (storedState) => (storedState as TextsByUserId | undefined) ?? {},
+    merge: (storedState) => migrateKeys(storedState as ComposerState | undefined),
     skipHydration: true,
   }),
 );
 
-export function getComposerText(userId: string, threadId: string): string {
-  return useComposerStore.getState()[userId]?.[threadId] ?? '';
-}
-
-export function setComposerText(userId: string, threadId: string, text: string): void {
-  useComposerStore.setState((state) => ({
-    [userId]: { ...state[userId], [threadId]: text || undefined },
-  }));
+function listUserEntries(userId: string): [string, string | undefined][] {
+  const keyPrefix = getComposerKey(userId, '');
+  return Object.entries(useComposerStore.getState()).filter(([key]) => key.startsWith(keyPrefix));
 }
 
 export function countComposerTexts(userId: string): number {
-  return Object.values(useComposerStore.getState()[userId] ?? {}).filter((text) => text?.trim())
-    .length;
+  return listUserEntries(userId).filter(([, text]) => text?.trim()).length;
 }
 
 export function removeComposerTexts(userId: string): void {
-  useComposerStore.setState({ [userId]: undefined });
+  for (const [key] of listUserEntries(userId)) useComposerStore.setState({ [key]: undefined });
 }

@@ -35,6 +35,17 @@ test('a replaced photo is released before its replacement is reserved', async ()
   );
 });
 
+test('a moment is written although its removed photo cannot be released', async () => {
+  await attemptSave(photo);
+  backend.releaseMedia.mockRejectedValue(new Error('unavailable'));
+  backend.writeMoment.mockClear();
+
+  await saveMoment(outbox, target, 'No photo');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(backend.writeMoment).toHaveBeenCalledTimes(1);
+});
+
 test('erasing the outbox releases the files of an unsent draft', async () => {
   await attemptSave(photo);
   await outbox.erase();

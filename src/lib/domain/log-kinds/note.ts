@@ -1,4 +1,5 @@
 import * as z from 'zod/v3';
+import { hasMaxCharacters } from '@/lib/schemas/common';
 import { LIMITS } from '@/lib/schemas/limits';
 import { convertMarkdownToText } from '../markdown';
 import { collapseWhitespace } from '../text';
@@ -11,7 +12,7 @@ const SUMMARY_SOURCE_LENGTH = 600;
 const valueSchema = z
   .string()
   .min(1)
-  .max(LIMITS.noteLength, 'A note can have up to 20,000 characters.');
+  .refine(hasMaxCharacters(LIMITS.noteLength), 'A note can have up to 20,000 characters.');
 
 export const noteRules: KindRules<object, string, string> = {
   title: 'Note',
