@@ -18,10 +18,11 @@ async function zoomIn() {
   await expect.poll(measurePhoto).toMatchObject({ width: ZOOMED_WIDTH });
 }
 
+/** Longer than one page, so that the result does not depend on the velocity at release. */
 async function dragLeft(page) {
   await page.mouse.move(320, 300);
   await page.mouse.down();
-  await page.mouse.move(70, 300, { steps: 10 });
+  await page.mouse.move(-150, 300, { steps: 10 });
   await page.mouse.up();
 }
 
